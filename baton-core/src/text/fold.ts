@@ -1,0 +1,18 @@
+// Diacritics of Latin, Greek and Cyrillic, Hebrew points, and Arabic harakat and tatweel.
+// Other combining marks, such as Indic vowel signs, distinguish words and are retained.
+const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u0591-\u05bd\u05c1\u05c2]|[\u064b-\u065f]|\u0640/g;
+
+/**
+ * Normalizes text for comparison without case, accents or width.
+ * The round trip through upper case maps ß to ss and ı to i.
+ */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(DIACRITIC_PATTERN, '')
+    .replaceAll('ς', 'σ')
+    .normalize('NFC');
+}

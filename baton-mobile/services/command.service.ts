@@ -1,0 +1,22 @@
+import type { TeamCommand, TeamCommandName, TeamResponse } from '@baton/core/commands/team';
+import { parseRefusal } from '@baton/core/errors';
+import { httpsCallable } from 'firebase/functions';
+import { getDependencies } from '../lib/dependencies';
+import { recordServerTime } from '../lib/server-clock';
+
+/** Calls the `team` function. Rejects with a `RefusalError` if the server refuses the command. */
+export async function callTeam<Name extends TeamCommandName>(
+  command: TeamCommand<Name>,
+): Promise<TeamResponse<Name>> {
+  const team = httpsCallable<TeamCommand<Name>, TeamResponse<Name>>(
+    getDependencies().functions,
+    'team',
+  );
+  try {
+    const { data } = await team(command);
+    recordServerTime(data.server_time);
+    return data;
+  } catch (error: unknown) {
+    throw parseRefusal(error) ?? error;
+  }
+}

@@ -1,0 +1,21 @@
+import type { Message } from '@baton/core/models/message';
+
+/** The loaded messages of one open conversation. */
+export interface Thread {
+  /** `cached`: the messages come from the device and the server has not confirmed them yet. */
+  status: 'loading' | 'cached' | 'live' | 'failed';
+  /** The range that the list shows, ascending by `seq`, without gaps. */
+  messages: Message[];
+  /** The newest page. It is disjoint from `messages` after a jump to an old message or an outage. */
+  latestMessages: Message[];
+  /** Increments when `messages` is replaced by an unrelated range. */
+  rangeVersion: number;
+  olderPageStatus: PageStatus;
+  newerPageStatus: PageStatus;
+  /** The message that the list centers and highlights. */
+  targetSeq: number | null;
+  /** Messages after this `seq` arrived while the end of the list was off screen. */
+  seenSeq: number;
+}
+
+export type PageStatus = 'idle' | 'loading' | 'failed';

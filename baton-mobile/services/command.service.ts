@@ -1,8 +1,9 @@
 import type { TeamCommand, TeamCommandName, TeamResponse } from '@baton/core/commands/team';
-import { parseRefusal } from '@baton/core/errors';
+import { isRefusal, parseRefusal } from '@baton/core/errors';
 import { httpsCallable } from 'firebase/functions';
 import { getDependencies } from '../lib/dependencies';
 import { recordServerTime } from '../lib/server-clock';
+import { revalidateAuthUser } from './auth.service';
 
 /** Calls the `team` function. Rejects with a `RefusalError` if the server refuses the command. */
 export async function callTeam<Name extends TeamCommandName>(
@@ -17,6 +18,9 @@ export async function callTeam<Name extends TeamCommandName>(
     recordServerTime(data.server_time);
     return data;
   } catch (error: unknown) {
-    throw parseRefusal(error) ?? error;
+    const refusal = parseRefusal(error);
+    // The SDK omits a token that it failed to refresh, so this refusal alone is no reason to sign out.
+    if (isRefusal(refusal, 'UNAUTHENTICATED')) void revalidateAuthUser();
+    throw refusal ?? error;
   }
 }

@@ -4,3 +4,8 @@ export interface Session {
   workspaceId: string;
   memberId: string;
 }
+
+export interface AuthUser {
+  uid: string;
+  email: string;
+}

@@ -1,0 +1,33 @@
+import { queryClient } from '../lib/query-client';
+import { useSessionStore } from '../store/session.store';
+import type { Session } from '../types/session';
+import type { Unsubscribe } from '../types/subscription';
+import { startAccessSync, startAuthSync } from './session.sync';
+
+/** Started in this order when a workspace opens, and stopped in reverse when its session ends. */
+const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [startAccessSync];
+
+function startSessionSyncs(session: Session): Unsubscribe {
+  const stopFunctions = SESSION_SYNCS.map((startSync) => startSync(session)).reverse();
+  return () => {
+    stopFunctions.forEach((stopSync) => stopSync());
+    queryClient.clear();
+  };
+}
+
+/** Follows the signed-in user and runs each domain's sync for the lifetime of a session. */
+export function startAppSync(): Unsubscribe {
+  let stopSessionSyncs: Unsubscribe | null = null;
+  const unsubscribeFromSession = useSessionStore.subscribe(({ session }, previousState) => {
+    if (session === previousState.session) return;
+    stopSessionSyncs?.();
+    stopSessionSyncs = session && startSessionSyncs(session);
+  });
+  const stopAuthSync = startAuthSync();
+
+  return () => {
+    stopAuthSync();
+    useSessionStore.setState(useSessionStore.getInitialState());
+    unsubscribeFromSession();
+  };
+}

@@ -3,7 +3,13 @@ import { isRefusal, parseRefusal } from '@baton/core/errors';
 import { httpsCallable } from 'firebase/functions';
 import { getDependencies } from '../lib/dependencies';
 import { recordServerTime } from '../lib/server-clock';
+import { createEmitter } from '../utils/emitter';
 import { revalidateAuthUser } from './auth.service';
+
+const callFailures = createEmitter();
+
+/** Notifies when a call fails without a refusal, which may indicate a lost connection. */
+export const subscribeToCallFailures = callFailures.subscribe;
 
 /** Calls the `team` function. Rejects with a `RefusalError` if the server refuses the command. */
 export async function callTeam<Name extends TeamCommandName>(
@@ -14,13 +20,15 @@ export async function callTeam<Name extends TeamCommandName>(
     'team',
   );
   try {
+    const requestedAt = Date.now();
     const { data } = await team(command);
-    recordServerTime(data.server_time);
+    recordServerTime(data.server_time, requestedAt);
     return data;
   } catch (error: unknown) {
     const refusal = parseRefusal(error);
     // The SDK omits a token that it failed to refresh, so this refusal alone is no reason to sign out.
     if (isRefusal(refusal, 'UNAUTHENTICATED')) void revalidateAuthUser();
+    if (!refusal) callFailures.emit();
     throw refusal ?? error;
   }
 }

@@ -2,10 +2,16 @@ import { queryClient } from '../lib/query-client';
 import { useSessionStore } from '../store/session.store';
 import type { Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
+import { startConnectionSync } from './connection.sync';
+import { startDirectorySync } from './directory.sync';
 import { startAccessSync, startAuthSync } from './session.sync';
 
 /** Started in this order when a workspace opens, and stopped in reverse when its session ends. */
-const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [startAccessSync];
+const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
+  startAccessSync,
+  startConnectionSync,
+  startDirectorySync,
+];
 
 function startSessionSyncs(session: Session): Unsubscribe {
   const stopFunctions = SESSION_SYNCS.map((startSync) => startSync(session)).reverse();

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConnectionStore } from '../../store/connection.store';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** A full-width strip for a screen's header. Renders nothing while the connection is live. */
+export function ConnectionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const status = useConnectionStore((state) => state.status);
+  if (status === 'live') return null;
+
+  const isOffline = status === 'offline';
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="bg-note-tint flex-row items-center justify-center gap-2 px-4 py-2"
+    >
+      <Icon name={isOffline ? 'cloud-offline-outline' : 'sync-outline'} size={16} color="note" />
+      <Text variant="chip" color="note" className="shrink">
+        {isOffline ? t('connection.offline') : t('connection.reconnecting')}
+      </Text>
+    </View>
+  );
+}

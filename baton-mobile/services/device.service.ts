@@ -1,0 +1,27 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+import type { Unsubscribe } from '../types/subscription';
+
+/** Emits the current state and then each change. It may repeat a value. */
+export function listenToNetworkState(onChange: (hasNetwork: boolean) => void): Unsubscribe {
+  let needsInitialState = true;
+  const emitState = ({ isConnected }: NetworkState): void => {
+    needsInitialState = false;
+    // `isInternetReachable` is false on working networks that block Android's validation request.
+    onChange(isConnected !== false);
+  };
+  const subscription = addNetworkStateListener(emitState);
+  getNetworkStateAsync().then((state) => needsInitialState && emitState(state), console.warn);
+  return () => {
+    needsInitialState = false;
+    subscription.remove();
+  };
+}
+
+/** iOS's transient `inactive` state counts as foreground, because connections stay open in it. */
+export function listenToForegroundState(onChange: (isForeground: boolean) => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) =>
+    onChange(state !== 'background'),
+  );
+  return () => subscription.remove();
+}

@@ -1,0 +1,31 @@
+import { memberSchema, type Member } from '@baton/core/models/member';
+import { tagSchema, type Tag } from '@baton/core/models/tag';
+import { workspaceSchema, type Workspace } from '@baton/core/models/workspace';
+import { getWorkspaceCollectionPath, WORKSPACES_PATH } from '@baton/core/paths';
+import { collection, doc, limit, query, type Query } from 'firebase/firestore';
+import { getDependencies } from '../lib/dependencies';
+import { listenToDocument, listenToQuery } from '../lib/firestore';
+import type { Observer, Unsubscribe } from '../types/subscription';
+
+const MAX_DIRECTORY_ENTRIES = 500;
+
+function createDirectoryQuery(workspaceId: string, name: 'members' | 'tags'): Query {
+  const path = getWorkspaceCollectionPath(workspaceId, name);
+  return query(collection(getDependencies().db, path), limit(MAX_DIRECTORY_ENTRIES));
+}
+
+export function listenToWorkspace(
+  workspaceId: string,
+  observer: Observer<Workspace | null>,
+): Unsubscribe {
+  const reference = doc(getDependencies().db, WORKSPACES_PATH, workspaceId);
+  return listenToDocument(reference, workspaceSchema, observer);
+}
+
+export function listenToMembers(workspaceId: string, observer: Observer<Member[]>): Unsubscribe {
+  return listenToQuery(createDirectoryQuery(workspaceId, 'members'), memberSchema, observer);
+}
+
+export function listenToTags(workspaceId: string, observer: Observer<Tag[]>): Unsubscribe {
+  return listenToQuery(createDirectoryQuery(workspaceId, 'tags'), tagSchema, observer);
+}

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from '../types/subscription';
+
+interface Emitter<Event> {
+  emit: (event: Event) => void;
+  subscribe: (handler: (event: Event) => void) => Unsubscribe;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const handlers = new Set<(event: Event) => void>();
+  return {
+    emit: (event) => handlers.forEach((handler) => handler(event)),
+    subscribe: (handler) => {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+  };
+}

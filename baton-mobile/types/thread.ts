@@ -10,12 +10,15 @@ export interface Thread {
   latestMessages: Message[];
   /** Increments when `messages` is replaced by an unrelated range. */
   rangeVersion: number;
-  olderPageStatus: PageStatus;
-  newerPageStatus: PageStatus;
+  pageStatus: Record<PageDirection, PageStatus>;
   /** The message that the list centers and highlights. */
   targetSeq: number | null;
   /** Messages after this `seq` arrived while the end of the list was off screen. */
   seenSeq: number;
+  /** The "New messages" line precedes this message. Fixed once the server has answered. */
+  firstUnreadSeq: number | null;
 }
 
 export type PageStatus = 'idle' | 'loading' | 'failed';
+
+export type PageDirection = 'older' | 'newer';

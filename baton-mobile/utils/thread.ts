@@ -1,0 +1,105 @@
+import type { Message } from '@baton/core/models/message';
+import type { Thread } from '../types/thread';
+
+export const EMPTY_THREAD: Thread = {
+  status: 'loading',
+  messages: [],
+  latestMessages: [],
+  rangeVersion: 0,
+  pageStatus: { older: 'idle', newer: 'idle' },
+  targetSeq: null,
+  seenSeq: 0,
+  firstUnreadSeq: null,
+};
+
+export function getFirstSeq(messages: Message[]): number {
+  return messages[0]?.seq ?? 0;
+}
+
+export function getLastSeq(messages: Message[]): number {
+  return messages.at(-1)?.seq ?? 0;
+}
+
+export function hasOlderMessages(thread: Thread): boolean {
+  return getFirstSeq(thread.messages) > 1;
+}
+
+/** True if there is a gap between the displayed range and the newest page. */
+export function hasNewerMessages(thread: Thread): boolean {
+  return getLastSeq(thread.messages) < getLastSeq(thread.latestMessages);
+}
+
+/** Joins two gapless ranges, preferring copies from `update`. Null if a gap separates them. */
+function joinRanges(range: Message[], update: Message[]): Message[] | null {
+  if (range.length === 0) return update;
+  const firstSeq = getFirstSeq(update);
+  const lastSeq = getLastSeq(update);
+  if (firstSeq > getLastSeq(range) + 1 || lastSeq < getFirstSeq(range) - 1) return null;
+  return [
+    ...range.filter(({ seq }) => seq < firstSeq),
+    ...update,
+    ...range.filter(({ seq }) => seq > lastSeq),
+  ];
+}
+
+/** Extends the displayed range by `page`, and by the newest page once the two touch. */
+export function applyPage(thread: Thread, page: Message[]): Thread {
+  const messages = joinRanges(thread.messages, page) ?? thread.messages;
+  return { ...thread, messages: joinRanges(messages, thread.latestMessages) ?? messages };
+}
+
+/** Displays `messages` instead of the current range, positioned at `targetSeq` or at the end. */
+export function replaceRange(
+  thread: Thread,
+  messages: Message[],
+  targetSeq: number | null,
+): Thread {
+  return applyPage(
+    {
+      ...thread,
+      messages: [],
+      rangeVersion: thread.rangeVersion + 1,
+      pageStatus: EMPTY_THREAD.pageStatus,
+      targetSeq,
+    },
+    messages,
+  );
+}
+
+/** Applies a snapshot of the newest page, from the device's cache or from the server. */
+export function applyLatestPage(
+  thread: Thread,
+  latestMessages: Message[],
+  { status, lastReadAt }: { status: 'cached' | 'live'; lastReadAt: number | null },
+): Thread {
+  const updatedThread = applyPage({ ...thread, status, latestMessages }, latestMessages);
+  if (thread.status === 'live') return updatedThread;
+
+  const openedThread = {
+    ...updatedThread,
+    seenSeq: getLastSeq(latestMessages),
+    firstUnreadSeq: findFirstUnreadSeq(latestMessages, lastReadAt),
+  };
+  // Dropping a stale cached range keeps the cost of opening a conversation at one page.
+  return hasNewerMessages(openedThread)
+    ? replaceRange(openedThread, latestMessages, null)
+    : openedThread;
+}
+
+/** A conversation that was never opened has no boundary between read and unread messages. */
+function findFirstUnreadSeq(messages: Message[], lastReadAt: number | null): number | null {
+  if (lastReadAt === null) return null;
+  const firstUnread = messages.find(
+    (message) => message.created_at > lastReadAt && message.sender_type !== 'system',
+  );
+  return firstUnread?.seq ?? null;
+}
+
+/** Counts the replies and notes of other senders that arrived while the list's end was off screen. */
+export function countUnseenMessages(thread: Thread, ownMemberId: string): number {
+  const messages = hasNewerMessages(thread) ? thread.latestMessages : thread.messages;
+  return messages.filter(
+    ({ seq, sender_type, sender_member_id }) =>
+      seq > thread.seenSeq && sender_type !== 'system' && sender_member_id !== ownMemberId,
+  ).length;
+}

@@ -1,6 +1,6 @@
 import type { TeamCommand, TeamCommandName, TeamResponse } from '@baton/core/commands/team';
 import { isRefusal, parseRefusal } from '@baton/core/errors';
-import { httpsCallable } from 'firebase/functions';
+import { httpsCallable, type HttpsCallableOptions } from 'firebase/functions';
 import { getDependencies } from '../lib/dependencies';
 import { recordServerTime } from '../lib/server-clock';
 import { createEmitter } from '../utils/emitter';
@@ -14,10 +14,12 @@ export const subscribeToCallFailures = callFailures.subscribe;
 /** Calls the `team` function. Rejects with a `RefusalError` if the server refuses the command. */
 export async function callTeam<Name extends TeamCommandName>(
   command: TeamCommand<Name>,
+  options?: HttpsCallableOptions,
 ): Promise<TeamResponse<Name>> {
   const team = httpsCallable<TeamCommand<Name>, TeamResponse<Name>>(
     getDependencies().functions,
     'team',
+    options,
   );
   try {
     const requestedAt = Date.now();

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { SessionEndedError } from '../lib/errors';
 import type { AuthUser, Session } from '../types/session';
 
-export type SignOutReason = 'requested' | 'accessRemoved' | 'expired';
+/** Why the app signed the user out without being asked to. */
+export type SignOutReason = 'accessRemoved' | 'expired';
 
 interface SessionState {
   /** True until the persisted sign-in and the remembered workspace have been read. */

@@ -2,9 +2,10 @@ import { queryClient } from '../lib/query-client';
 import { useSessionStore } from '../store/session.store';
 import type { Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
+import { combineUnsubscribes } from '../utils/subscriptions';
 import { startConnectionSync } from './connection.sync';
 import { startDirectorySync } from './directory.sync';
-import { startAccessSync, startAuthSync } from './session.sync';
+import { startAccessSync, startAuthSync, startMembershipSync } from './session.sync';
 
 /** Started in this order when a workspace opens, and stopped in reverse when its session ends. */
 const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
@@ -15,10 +16,7 @@ const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
 
 function startSessionSyncs(session: Session): Unsubscribe {
   const stopFunctions = SESSION_SYNCS.map((startSync) => startSync(session)).reverse();
-  return () => {
-    stopFunctions.forEach((stopSync) => stopSync());
-    queryClient.clear();
-  };
+  return combineUnsubscribes(stopFunctions);
 }
 
 /** Follows the signed-in user and runs each domain's sync for the lifetime of a session. */
@@ -27,13 +25,14 @@ export function startAppSync(): Unsubscribe {
   const unsubscribeFromSession = useSessionStore.subscribe(({ session }, previousState) => {
     if (session === previousState.session) return;
     stopSessionSyncs?.();
+    queryClient.clear();
     stopSessionSyncs = session && startSessionSyncs(session);
   });
-  const stopAuthSync = startAuthSync();
 
-  return () => {
-    stopAuthSync();
-    useSessionStore.setState(useSessionStore.getInitialState());
-    unsubscribeFromSession();
-  };
+  return combineUnsubscribes([
+    startAuthSync(),
+    startMembershipSync(),
+    () => useSessionStore.setState(useSessionStore.getInitialState()),
+    unsubscribeFromSession,
+  ]);
 }

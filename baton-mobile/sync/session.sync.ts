@@ -5,11 +5,18 @@ import { readCacheEntry, setStorageOwner, writeCacheEntry } from '../lib/storage
 import { listenToAccess } from '../services/access.service';
 import { listenToAuthUser, signOutAuthUser } from '../services/auth.service';
 import { callTeam } from '../services/command.service';
+import { listenToForegroundState } from '../services/device.service';
 import { useConnectionStore } from '../store/connection.store';
-import { useSessionStore, type SignOutReason } from '../store/session.store';
+import {
+  selectActiveMembership,
+  useSessionStore,
+  type SignOutReason,
+} from '../store/session.store';
 import type { AuthUser, Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
+import { combineUnsubscribes } from '../utils/subscriptions';
 
+const JOIN_TIMEOUT_MS = 30_000;
 const PUSH_UNREGISTER_TIMEOUT_MS = 3000;
 const MEMBERSHIPS_ENTRY = 'memberships';
 
@@ -65,7 +72,7 @@ async function unregisterPush(): Promise<void> {
 export async function signOut(): Promise<void> {
   // Deleting the push subscriptions requires the user's token.
   await unregisterPush();
-  await Promise.all([clearUser('requested'), signOutAuthUser()]);
+  await Promise.all([clearUser(null), signOutAuthUser()]);
 }
 
 /** Signs out after a removal. The workspace's data leaves the screen before any request is made. */
@@ -74,16 +81,27 @@ export async function handleAccessRemoved(): Promise<void> {
   await signOutAuthUser();
 }
 
-function applyMemberships(memberships: Membership[]): void {
-  const { session } = getState();
-  if (session && !memberships.some(({ member_id }) => member_id === session.memberId)) {
-    void handleAccessRemoved();
-    return;
-  }
-  setState({ memberships, joinStatus: 'idle' });
+/** Stores `memberships`, with the role of the active workspace taken from `access`. */
+function updateMemberships(memberships: Membership[], access: Access): void {
+  setState({
+    memberships: memberships.map((membership) =>
+      membership.member_id === access.member_id ? { ...membership, role: access.role } : membership,
+    ),
+  });
   saveMemberships();
-  const [firstMembership] = memberships;
-  if (firstMembership && memberships.length === 1) switchWorkspace(firstMembership.workspace_id);
+}
+
+function applyJoinResult(memberships: Membership[]): void {
+  const activeMembership = selectActiveMembership(getState());
+  if (!activeMembership) {
+    setState({ memberships });
+    if (memberships.length === 1 && memberships[0]) switchWorkspace(memberships[0].workspace_id);
+  } else if (memberships.some(({ member_id }) => member_id === activeMembership.member_id)) {
+    // The access listener may already have delivered a newer role than the one in this result.
+    updateMemberships(memberships, activeMembership);
+  } else {
+    void handleAccessRemoved();
+  }
 }
 
 /** Runs `join`, which accepts pending invitations. A failure only sets `joinStatus`. */
@@ -91,25 +109,32 @@ export async function refreshMemberships(): Promise<void> {
   const { user, joinStatus } = getState();
   if (!user || joinStatus === 'pending') return;
   setState({ joinStatus: 'pending' });
-  const response = await callTeam<'join'>({ command: 'join' }).catch(() => null);
+  const response = await callTeam<'join'>({ command: 'join' }, { timeout: JOIN_TIMEOUT_MS }).catch(
+    () => null,
+  );
   if (getState().user !== user) return;
-  if (response) applyMemberships(response.memberships);
-  else setState({ joinStatus: 'failed' });
+  setState({ joinStatus: response ? 'idle' : 'failed' });
+  if (response) applyJoinResult(response.memberships);
 }
 
-function applyAccess(access: Access): void {
-  const memberships = getState().memberships?.map((membership) =>
-    membership.member_id === access.member_id ? { ...membership, ...access } : membership,
-  );
-  setState({ memberships });
-  saveMemberships();
+/** Repeats `join` on return to the foreground and after an outage, to pick up what was missed. */
+export function startMembershipSync(): Unsubscribe {
+  return combineUnsubscribes([
+    listenToForegroundState((isForeground) => {
+      if (isForeground) void refreshMemberships();
+    }),
+    useConnectionStore.subscribe(({ status }, previousState) => {
+      if (status === 'live' && previousState.status !== 'live') void refreshMemberships();
+    }),
+  ]);
 }
 
 /** Watches the access record, so that a removal or a role change reaches an idle screen. */
 export function startAccessSync(session: Session): Unsubscribe {
   return listenToAccess(session, (access) => {
-    if (access?.member_id === session.memberId) applyAccess(access);
-    else void handleAccessRemoved();
+    // Another `member_id` means that the user was removed and later invited again.
+    if (access?.member_id !== session.memberId) void handleAccessRemoved();
+    else updateMemberships(getState().memberships ?? [], access);
   });
 }
 

@@ -31,3 +31,9 @@ export function getAuthFailure(error: unknown): AuthFailure {
   const code = codedErrorSchema.safeParse(error).data?.code ?? '';
   return FAILURES_BY_CODE[code] ?? 'unknown';
 }
+
+/** Classifies an error from the Google flow, where a rejected credential is not a wrong password. */
+export function getGoogleAuthFailure(error: unknown): AuthFailure {
+  const failure = getAuthFailure(error);
+  return failure === 'invalidCredentials' || failure === 'unknown' ? 'googleRefused' : failure;
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PasswordResetForm } from '../components/auth/PasswordResetForm';
+import { Header } from '../components/ui/Header';
+import { Screen } from '../components/ui/Screen';
+
+export default function ForgotPasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  return (
+    <Screen isScrollable header={<Header title={t('auth.reset.title')} hasBackButton />}>
+      <PasswordResetForm initialEmail={email} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { DeletionRequest } from '@baton/core/models/member';
+import { format } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMember } from '../../hooks/useMember';
+import { SettingsRow } from '../ui/SettingsRow';
+import { CompleteDeletionDialog } from './MemberDialogs';
+
+interface Props {
+  request: DeletionRequest;
+}
+
+export function DeletionRequestRow({ request }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  // The directory still has a requester who has since been removed from the team.
+  const member = useMember(request.member_id);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  if (!member) return null;
+  return (
+    <>
+      <SettingsRow
+        icon="trash-outline"
+        label={t('team.deletion.action', { name: member.display_name })}
+        description={t('team.deletion.requestedOn', {
+          date: format(request.requested_at, 'MMM d'),
+        })}
+        isDestructive
+        disabled={isOffline}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <CompleteDeletionDialog member={member} onClose={() => setIsConfirming(false)} />
+      )}
+    </>
+  );
+}

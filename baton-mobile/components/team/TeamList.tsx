@@ -1,0 +1,59 @@
+import { hasAccess, type Member } from '@baton/core/models/member';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTeam } from '../../hooks/useTeam';
+import { getErrorMessage } from '../../lib/error-message';
+import { ErrorState } from '../ui/ErrorState';
+import { SettingsCard } from '../ui/SettingsCard';
+import { Skeleton } from '../ui/Skeleton';
+import { DeletionRequestRow } from './DeletionRequestRow';
+import { getMemberLabel } from './member-label';
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+
+function compareMembers(first: Member, second: Member): number {
+  return getMemberLabel(first).localeCompare(getMemberLabel(second));
+}
+
+export function TeamList(): ReactElement {
+  const { t } = useTranslation();
+  const { data: team, error, refetch } = useTeam();
+  const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
+
+  if (!team && error) {
+    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  }
+  if (!team) return <Skeleton />;
+
+  const selectedMember = team.members.find(({ id }) => id === selectedMemberId);
+  const sections = [
+    { title: t('team.invitations'), members: team.members.filter((member) => !hasAccess(member)) },
+    { title: t('team.members'), members: team.members.filter(hasAccess) },
+  ].filter(({ members }) => members.length > 0);
+
+  return (
+    <>
+      {team.pendingDeletionRequests.length > 0 && (
+        <SettingsCard title={t('team.deletion.section')} footer={t('team.deletion.footer')}>
+          {team.pendingDeletionRequests.map((request) => (
+            <DeletionRequestRow key={request.id} request={request} />
+          ))}
+        </SettingsCard>
+      )}
+      {sections.map(({ title, members }) => (
+        <SettingsCard key={title} title={title}>
+          {[...members].sort(compareMembers).map((member) => (
+            <MemberRow
+              key={member.id}
+              member={member}
+              onPress={() => setSelectedMemberId(member.id)}
+            />
+          ))}
+        </SettingsCard>
+      ))}
+      {selectedMember && (
+        <MemberSheet member={selectedMember} onClose={() => setSelectedMemberId(null)} />
+      )}
+    </>
+  );
+}

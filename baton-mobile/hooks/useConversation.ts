@@ -2,7 +2,11 @@ import type { Conversation } from '@baton/core/models/conversation';
 import { idSchema } from '@baton/core/models/fields';
 import { useEffect, useState } from 'react';
 import { listenToConversation } from '../services/inbox.service';
-import { upsertConversations, useConversationStore } from '../store/conversation.store';
+import {
+  recordOpenedConversation,
+  upsertConversations,
+  useConversationStore,
+} from '../store/conversation.store';
 import { isCurrentSession } from '../store/session.store';
 import { useSession } from './useSession';
 
@@ -24,8 +28,10 @@ export function useConversation(conversationId: string): ConversationResult {
     if (!isValidId) return;
     return listenToConversation(session.workspaceId, conversationId, {
       onValue: (value) => {
-        if (value && isCurrentSession(session)) upsertConversations([value]);
         setMissingId(value ? null : conversationId);
+        if (!value || !isCurrentSession(session)) return;
+        upsertConversations([value]);
+        recordOpenedConversation(conversationId);
       },
     });
   }, [session, conversationId, isValidId]);

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../types/subscription';
 import { combineUnsubscribes } from '../utils/subscriptions';
 import { startConnectionSync } from './connection.sync';
 import { startDirectorySync } from './directory.sync';
+import { startInboxSync } from './inbox.sync';
 import { startAccessSync, startAuthSync, startMembershipSync } from './session.sync';
 
 /** Started in this order when a workspace opens, and stopped in reverse when its session ends. */
@@ -12,6 +13,7 @@ const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
   startAccessSync,
   startConnectionSync,
   startDirectorySync,
+  startInboxSync,
 ];
 
 function startSessionSyncs(session: Session): Unsubscribe {

@@ -1,6 +1,18 @@
-import { saveReadMarker } from '../services/read-marker.service';
-import { getLastReadAt, mergeReadMarkers } from '../store/read-marker.store';
+import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
+import type { ReadMarker } from '@baton/core/models/conversation';
+import {
+  listenToReadMarkers,
+  MAX_MARKERS_PER_LISTENER,
+  saveReadMarker,
+} from '../services/read-marker.service';
+import { selectFilterName, selectList, useInboxStore } from '../store/inbox.store';
+import { getLastReadAt, mergeReadMarkers, useReadMarkerStore } from '../store/read-marker.store';
 import { useSessionStore } from '../store/session.store';
+import type { Session } from '../types/session';
+import type { Unsubscribe } from '../types/subscription';
+import { BatchedSubscriptions } from '../utils/batched-subscriptions';
+
+type ReadTimes = Record<string, number | null>;
 
 /** Advances the member's marker to `time`, the `created_at` of the newest message on screen. */
 export function markRead(conversationId: string, time: number): void {
@@ -8,4 +20,53 @@ export function markRead(conversationId: string, time: number): void {
   if (!session || time <= (getLastReadAt(conversationId) ?? 0)) return;
   mergeReadMarkers({ [conversationId]: time });
   saveReadMarker(session, conversationId, time).catch(console.warn);
+}
+
+function getReadTimes(conversationIds: string[], markers: ReadMarker[]): ReadTimes {
+  const readTimes: ReadTimes = Object.fromEntries(conversationIds.map((id) => [id, null]));
+  for (const marker of markers) readTimes[marker.conversation_id] = marker.last_read_at;
+  return readTimes;
+}
+
+/** The SDK queues offline writes in memory only, so a restart loses them. */
+function saveUnsentMarkers(session: Session, serverReadTimes: ReadTimes): void {
+  for (const [conversationId, serverTime] of Object.entries(serverReadTimes)) {
+    const localTime = getLastReadAt(conversationId) ?? 0;
+    if (localTime > (serverTime ?? 0)) {
+      saveReadMarker(session, conversationId, localTime).catch(console.warn);
+    }
+  }
+}
+
+function listenToBatch(session: Session, conversationIds: string[]): Unsubscribe {
+  let isFirstSnapshot = true;
+  return listenToReadMarkers(session, conversationIds, {
+    onValue: (markers) => {
+      const readTimes = getReadTimes(conversationIds, markers);
+      if (isFirstSnapshot) saveUnsentMarkers(session, readTimes);
+      isFirstSnapshot = false;
+      mergeReadMarkers(readTimes);
+    },
+  });
+}
+
+/** Listens to the marker of every loaded row in the lists that the member has visited. */
+export function startReadMarkerSync(session: Session): Unsubscribe {
+  const visitedNames = new Set<InboxFilterName>();
+  const subscriptions = new BatchedSubscriptions(MAX_MARKERS_PER_LISTENER, (conversationIds) =>
+    listenToBatch(session, conversationIds),
+  );
+  const unsubscribeFromInbox = useInboxStore.subscribe((state) => {
+    visitedNames.add(selectFilterName(state));
+    const syncedLists = [...visitedNames]
+      .map((name) => selectList(state, name))
+      .filter((list) => list.status === 'synced');
+    subscriptions.setKeys(syncedLists.flatMap((list) => list.conversationIds));
+  });
+
+  return () => {
+    unsubscribeFromInbox();
+    subscriptions.setKeys([]);
+    useReadMarkerStore.setState(useReadMarkerStore.getInitialState());
+  };
 }

@@ -8,7 +8,12 @@ export type Mode = z.infer<typeof modeSchema>;
 export const statusSchema = z.enum(['new', 'active', 'resolved']);
 export type Status = z.infer<typeof statusSchema>;
 
-const escalationReasonSchema = z.enum(['ai_failed', 'ai_handoff', 'human_requested', 'unanswered']);
+export const escalationReasonSchema = z.enum([
+  'ai_failed',
+  'ai_handoff',
+  'human_requested',
+  'unanswered',
+]);
 export type EscalationReason = z.infer<typeof escalationReasonSchema>;
 
 export const conversationSchema = z.object({

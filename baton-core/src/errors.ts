@@ -47,7 +47,8 @@ export function parseRefusal(error: unknown): RefusalError | null {
   if (!(error instanceof Error) || !('details' in error) || !isRefusalDetails(error.details)) {
     return null;
   }
-  return new RefusalError(error.details, error.message);
+  // The Firebase SDK appends the HTTP status, as in "Already taken over by Ana [409]".
+  return new RefusalError(error.details, error.message.replace(/ \[\d{3}\]$/, ''));
 }
 
 function isRefusalDetails(details: unknown): details is RefusalDetails {

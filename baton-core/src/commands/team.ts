@@ -50,7 +50,7 @@ export const teamCommandSchema = z.discriminatedUnion('command', [
     command: z.literal('search'),
     ...workspaceRead,
     query: createRequiredTextSchema('A search', MAX_LENGTH.searchQuery),
-    cursor: z.string().max(200).nullish(),
+    cursor: idSchema.nullish(),
   }),
 
   z.object({
@@ -87,6 +87,10 @@ export type TeamCommand<Name extends TeamCommandName = TeamCommandName> = Extrac
   { command: Name }
 >;
 
+/** The commands that change a conversation. Each returns the conversation's resulting state. */
+export type ConversationCommandName =
+  'sendMessage' | 'takeOver' | 'returnToAi' | 'assign' | 'setStatus' | 'addTag' | 'removeTag';
+
 export interface SearchHit {
   conversation_id: string;
   conversation: Conversation;
@@ -99,7 +103,10 @@ export interface SearchHit {
 }
 
 /** Result fields by command. A command that is not listed returns only `server_time`. */
-export interface TeamResults {
+export interface TeamResults extends Record<
+  ConversationCommandName,
+  { conversation: Conversation }
+> {
   join: { memberships: Membership[] };
   summarize: { text: string };
   suggestReply: { text: string };

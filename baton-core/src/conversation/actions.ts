@@ -1,5 +1,5 @@
 import type { Conversation, Status } from '../models/conversation';
-import type { MentionSpan, Message, MessageKind } from '../models/message';
+import type { MentionSpan, Message } from '../models/message';
 import type { NotificationType } from '../models/notification';
 import type { Tag } from '../models/tag';
 import type { AiTurn } from './state';

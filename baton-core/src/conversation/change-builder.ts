@@ -2,7 +2,7 @@ import type { Conversation } from '../models/conversation';
 import type { Message, SystemEvent } from '../models/message';
 import { UNCHANGED, type Alert, type Decision, type DecisionContext } from './actions';
 import { createPreview } from './preview';
-import { getPendingAiTurn, isAiTurnPending } from './state';
+import { getNextUpdateTime, getPendingAiTurn, isAiTurnPending } from './state';
 import { describeEvent } from './system-messages';
 
 type MessageFields = Pick<Message, 'sender_type' | 'kind' | 'body'> &
@@ -98,7 +98,7 @@ export class ChangeBuilder {
     this.updateFields({
       seq: message.seq,
       last_message_at: message.created_at,
-      updated_at: message.created_at,
+      updated_at: getNextUpdateTime(conversation, message.created_at),
     });
     return message;
   }

@@ -79,3 +79,8 @@ export function getAutoReturnTime(
 export function isUnread(conversation: Conversation, lastReadAt: number | null): boolean {
   return lastReadAt === null || conversation.last_message_at > lastReadAt;
 }
+
+/** The next `updated_at`. It increases strictly, because clients use it to order versions. */
+export function getNextUpdateTime(conversation: Conversation, now: number): number {
+  return Math.max(now, conversation.updated_at + 1);
+}

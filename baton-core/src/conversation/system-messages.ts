@@ -40,3 +40,8 @@ export function describeEvent(
       return 'Visitor asked to talk to a person';
   }
 }
+
+/** Formats an event without its actor, for copies that must not contain a member's name. */
+export function describeEventAnonymously(event: SystemEvent): string {
+  return describeEvent('actor_id' in event ? { ...event, actor_id: null } : event, new Map());
+}

@@ -1,13 +1,10 @@
 import { z } from 'zod';
-import { MAX_LENGTH } from '../limits';
 import { isWithinLength } from '../text/characters';
+import { INVALID_EMAIL_MESSAGE, isEmailAddress } from '../text/email';
 
 // Firestore reserves document ids of the form `__name__`.
 const ID_PATTERN = /^(?!__.*__$)[A-Za-z0-9_-]{1,64}$/;
-const EMAIL_PATTERN =
-  /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
 const LONE_SURROGATE_PATTERN = /\p{Cs}/gu;
-const INVALID_EMAIL_MESSAGE = 'Enter a valid email address.';
 
 /** Epoch milliseconds. */
 export const timestampSchema = z.number();
@@ -19,8 +16,7 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(MAX_LENGTH.email, { error: INVALID_EMAIL_MESSAGE, abort: true })
-  .regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE);
+  .refine(isEmailAddress, INVALID_EMAIL_MESSAGE);
 
 /** Trimmed, well-formed text of at most `maxLength` characters. `label` starts the error message. */
 export function createTextSchema(label: string, maxLength: number): z.ZodString {

@@ -1,0 +1,59 @@
+import { pushPayloadSchema } from '@baton/core/models/notification';
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { createConverter } from './references';
+import type { Writer } from './unit-of-work';
+
+/** The sweep runs a job whose trigger has not claimed it within this interval. */
+const TRIGGER_TIMEOUT_MS = 15_000;
+
+export const JOBS_PATH = 'jobs';
+
+const workspaceTask = { workspace_id: z.string() };
+
+const taskSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('ai_turn'),
+    ...workspaceTask,
+    conversation_id: z.string(),
+    epoch: z.int(),
+    answered_seq: z.int(),
+  }),
+  z.object({
+    type: z.literal('push'),
+    ...workspaceTask,
+    member_ids: z.array(z.string()),
+    actor_id: z.string().nullable(),
+    payload: pushPayloadSchema,
+  }),
+  z.object({
+    type: z.literal('locate_visitor'),
+    ...workspaceTask,
+    visitor_id: z.string(),
+    ip_address: z.string(),
+  }),
+]);
+export type Task = z.infer<typeof taskSchema>;
+export type TaskOf<Type extends Task['type']> = Extract<Task, { type: Type }>;
+
+const jobSchema = z.object({
+  task: taskSchema,
+  attempt_count: z.int(),
+  /** When the sweep may run the job: the end of its trigger timeout, lease or retry delay. */
+  due_at: z.number(),
+});
+export type Job = z.infer<typeof jobSchema>;
+
+export function getJobCollection(db: Firestore): CollectionReference<Job> {
+  return db.collection(JOBS_PATH).withConverter(createConverter(jobSchema));
+}
+
+/** Stages a job. `key` must be unique among the jobs of the task's type in its workspace. */
+export function enqueueJob(
+  db: Firestore,
+  writer: Writer,
+  { key, task, now }: { key: string; task: Task; now: number },
+): void {
+  const ref = getJobCollection(db).doc(`${key}.${task.type}.${task.workspace_id}`);
+  writer.set(ref, { task, attempt_count: 0, due_at: now + TRIGGER_TIMEOUT_MS });
+}

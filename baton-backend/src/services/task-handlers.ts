@@ -1,0 +1,22 @@
+import type { BackendContext } from '../context';
+import type { Task } from '../repositories/job.repository';
+import { failAiTurn, runAiTurn } from './ai-turn.service';
+import { deliverPushes } from './push.service';
+import { locateVisitor } from './visitor-profile.service';
+
+/** Every task rereads the current state, so it may run twice, late or out of order. */
+export function runTask(context: BackendContext, task: Task): Promise<void> {
+  switch (task.type) {
+    case 'ai_turn':
+      return runAiTurn(context, task);
+    case 'push':
+      return deliverPushes(context, task);
+    case 'locate_visitor':
+      return locateVisitor(context, task);
+  }
+}
+
+/** Shows users that `task` has failed its last attempt. */
+export async function reportTaskFailure(context: BackendContext, task: Task): Promise<void> {
+  if (task.type === 'ai_turn') await failAiTurn(context, task);
+}

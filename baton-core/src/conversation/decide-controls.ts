@@ -80,6 +80,7 @@ export function decideSetStatus(
   if (status === 'active') {
     activateConversation(change, actorId);
     restartSilenceIfReopened(change, previousStatus === 'resolved');
+    escalateIfUnattended(change);
     return change.toDecision();
   }
   if (seenSeq !== null && change.conversation.last_visitor_seq > seenSeq) {

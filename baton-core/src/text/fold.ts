@@ -2,6 +2,18 @@
 // Other combining marks, such as Indic vowel signs, distinguish words and are retained.
 const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u0591-\u05bd\u05c1\u05c2]|[\u064b-\u065f]|\u0640/g;
 
+// Letters that Unicode does not decompose, and the Greek final sigma.
+const BASE_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ħ: 'h',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
 /**
  * Normalizes text for comparison without case, accents or width.
  * The round trip through upper case maps ß to ss and ı to i.
@@ -13,6 +25,6 @@ export function foldText(text: string): string {
     .toUpperCase()
     .toLowerCase()
     .replace(DIACRITIC_PATTERN, '')
-    .replaceAll('ς', 'σ')
+    .replace(BASE_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter)
     .normalize('NFC');
 }

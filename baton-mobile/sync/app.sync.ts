@@ -5,8 +5,11 @@ import type { Unsubscribe } from '../types/subscription';
 import { combineUnsubscribes } from '../utils/subscriptions';
 import { startConnectionSync } from './connection.sync';
 import { startDirectorySync } from './directory.sync';
+import { startDraftSync } from './draft.sync';
 import { startInboxSync } from './inbox.sync';
+import { startOutboxSync } from './outbox.sync';
 import { startAccessSync, startAuthSync, startMembershipSync } from './session.sync';
+import { startThreadSync } from './thread.sync';
 
 /** Started in this order when a workspace opens, and stopped in reverse when its session ends. */
 const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
@@ -14,6 +17,9 @@ const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
   startConnectionSync,
   startDirectorySync,
   startInboxSync,
+  startThreadSync,
+  startDraftSync,
+  startOutboxSync,
 ];
 
 function startSessionSyncs(session: Session): Unsubscribe {

@@ -1,6 +1,7 @@
 import { RefusalError } from '@baton/core/errors';
 import { SEND_TIMEOUT_MS } from '@baton/core/limits';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { buildOutgoingMessage } from '../test/message-builders';
 import type { OutboxEntry, OutgoingMessage } from '../types/outbox';
 import { OutboxMachine, RESEND_DELAY_MS } from './outbox-machine';
 
@@ -12,20 +13,6 @@ interface PendingRequest {
   message: OutgoingMessage;
   resolve: () => void;
   reject: (error: Error) => void;
-}
-
-function buildOutgoing(clientId: string, fields: Partial<OutgoingMessage> = {}): OutgoingMessage {
-  return {
-    clientId,
-    conversationId: 'conversation',
-    kind: 'reply',
-    body: clientId,
-    mentionIds: [],
-    shouldTakeOver: false,
-    seenSeq: 3,
-    createdAt: 0,
-    ...fields,
-  };
 }
 
 function createOutbox() {
@@ -45,7 +32,7 @@ function createOutbox() {
     onWithdraw,
     onActionRequired,
     enqueueReplies: (...clientIds: string[]) =>
-      clientIds.forEach((clientId) => machine.enqueueMessage(buildOutgoing(clientId))),
+      clientIds.forEach((clientId) => machine.enqueueMessage(buildOutgoingMessage(clientId))),
     getStates: () => entries.map((entry) => entry.state),
     getStatuses: () => entries.map((entry) => entry.state.status),
     getRequestIds: () => requests.map((request) => request.message.clientId),
@@ -77,7 +64,7 @@ describe('order', () => {
   it('sends the next message when the server copy arrives before the response', () => {
     const outbox = createOutbox();
     outbox.enqueueReplies('first', 'second');
-    outbox.machine.removeMessages(new Set(['first']));
+    outbox.machine.removeMessages(['first']);
     expect(outbox.getRequestIds()).toEqual(['first', 'second']);
   });
 
@@ -141,7 +128,7 @@ describe('timeout', () => {
 describe('restart', () => {
   it('shows stored messages as failed without sending them', () => {
     const outbox = createOutbox();
-    outbox.machine.restoreMessage(buildOutgoing('stored'));
+    outbox.machine.restoreMessage(buildOutgoingMessage('stored'));
     outbox.enqueueReplies('new');
     expect(outbox.getStatuses()).toEqual(['failed', 'sending']);
     expect(outbox.getRequestIds()).toEqual(['new']);
@@ -149,7 +136,7 @@ describe('restart', () => {
 
   it('sends one request for a double tap on Retry', () => {
     const outbox = createOutbox();
-    outbox.machine.restoreMessage(buildOutgoing('stored'));
+    outbox.machine.restoreMessage(buildOutgoingMessage('stored'));
     outbox.machine.retryMessage('stored', 3);
     outbox.machine.retryMessage('stored', 3);
     expect(outbox.getRequestIds()).toEqual(['stored']);
@@ -208,7 +195,7 @@ describe('refusals', () => {
   it('sends a note that was queued behind a cancelled reply', async () => {
     const outbox = createOutbox();
     outbox.enqueueReplies('reply');
-    outbox.machine.enqueueMessage(buildOutgoing('note', { kind: 'note' }));
+    outbox.machine.enqueueMessage(buildOutgoingMessage('note', { kind: 'note' }));
     await outbox.rejectRequest(0, AI_MODE);
     outbox.machine.cancelConflict();
     expect(outbox.getRequestIds()).toEqual(['reply', 'note']);

@@ -46,8 +46,8 @@ export class OutboxMachine {
   }
 
   /** Removes entries that the sender discarded or whose server copy has arrived. */
-  removeMessages(clientIds: ReadonlySet<string>): void {
-    const remainingEntries = this.entries.filter(({ clientId }) => !clientIds.has(clientId));
+  removeMessages(clientIds: string[]): void {
+    const remainingEntries = this.entries.filter(({ clientId }) => !clientIds.includes(clientId));
     if (remainingEntries.length < this.entries.length) this.setEntries(remainingEntries);
   }
 

@@ -45,17 +45,15 @@ function findWordIndex(text: string, prefix: string): number {
   return -1;
 }
 
-/** Replaces the query, and the rest of the word that the caret is in, with `@displayName `. */
+/** Replaces the query with `@displayName` and one space. */
 export function insertMention(
   text: string,
   query: MentionQuery,
   displayName: string,
 ): { text: string; caretIndex: number } {
-  let wordEnd = query.end;
-  while (!isWordBoundary(text, wordEnd)) wordEnd += 1;
   const textBeforeCaret = `${text.slice(0, query.start)}@${displayName} `;
   return {
-    text: textBeforeCaret + text.slice(wordEnd).replace(/^ /, ''),
+    text: textBeforeCaret + text.slice(query.end).replace(/^ /, ''),
     caretIndex: textBeforeCaret.length,
   };
 }

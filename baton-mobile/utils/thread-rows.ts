@@ -1,5 +1,5 @@
 import type { MentionSpan, Message, SystemEvent } from '@baton/core/models/message';
-import { isSameDay } from 'date-fns/isSameDay';
+import { isSameDay } from 'date-fns';
 import type { OutboxEntry, OutboxState } from '../types/outbox';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
@@ -26,6 +26,8 @@ export interface BubbleRow {
   seq: number | null;
   variant: BubbleVariant;
   senderId: string | null;
+  /** The name at send time, for use until the directory has loaded. */
+  senderName: string | null;
   body: string;
   mentionSpans: MentionSpan[];
   delivery: Delivery;
@@ -111,6 +113,7 @@ function buildMessageRows({ messages, visitorSeenSeq, targetSeq }: ThreadRowSour
       seq: message.seq,
       variant,
       senderId: message.sender_member_id,
+      senderName: message.sender_name,
       body: message.body,
       mentionSpans: message.mention_spans,
       delivery: isSeen ? 'seen' : 'sent',
@@ -153,6 +156,7 @@ function buildOutboxRows({ messages, outboxEntries, ownMemberId }: ThreadRowSour
       seq: null,
       variant: entry.kind === 'note' ? 'note' : 'operator',
       senderId: ownMemberId,
+      senderName: null,
       body: entry.body,
       mentionSpans: NO_MENTION_SPANS,
       delivery: DELIVERY_BY_OUTBOX_STATUS[entry.state.status],

@@ -1,0 +1,53 @@
+import type { Member } from '@baton/core/models/member';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Avatar } from '../ui/Avatar';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const MAX_SUGGESTION_COUNT = 20;
+
+interface Props {
+  members: Member[];
+  onSelect: (member: Member) => void;
+}
+
+export function MentionSuggestions({ members, onSelect }: Props): ReactElement | null {
+  const { t } = useTranslation();
+
+  if (members.length === 0) return null;
+  // An overlay, because a small phone has no spare height while the keyboard is open.
+  return (
+    <View
+      role="group"
+      aria-label={t('composer.teammates')}
+      className="absolute inset-x-0 bottom-full border-y-hair border-line bg-surface"
+    >
+      <ScrollView keyboardShouldPersistTaps="always" className="max-h-[140px]">
+        {members.slice(0, MAX_SUGGESTION_COUNT).map((member) => (
+          <Touchable
+            key={member.id}
+            className="min-h-14 flex-row items-center gap-3 px-4 py-1.5"
+            onPress={() => onSelect(member)}
+          >
+            <Avatar
+              name={member.display_name}
+              imageUrl={member.avatar_url}
+              size={32}
+              presence={member.availability}
+            />
+            <View className="flex-1">
+              <Text weight="semibold" numberOfLines={1}>
+                {member.display_name}
+              </Text>
+              <Text variant="caption" color="secondary" numberOfLines={1}>
+                {`${t(`common.${member.availability}`)} · ${member.email}`}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

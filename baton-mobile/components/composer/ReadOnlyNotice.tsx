@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../ui/Text';
+
+export function ReadOnlyNotice(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      className="border-t-hair border-hairline bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <Text variant="preview" color="secondary" className="p-4 text-center">
+        {t('composer.readOnly')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getSeenSeq } from '../../store/thread.store';
+import { getOutbox } from '../../sync/outbox.sync';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+interface Props {
+  conversationId: string;
+  clientId: string;
+}
+
+export function FailedSendActions({ conversationId, clientId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end">
+      <Text variant="chip" weight="regular" color="secondary" className="pr-2">
+        {t('thread.delivery.failed')}
+      </Text>
+      <Button
+        variant="text"
+        size="compact"
+        label={t('common.discard')}
+        onPress={() => getOutbox(conversationId).removeMessages([clientId])}
+      />
+      <Button
+        variant="text"
+        size="compact"
+        icon="refresh"
+        label={t('common.retry')}
+        isDestructive
+        disabled={isOffline}
+        className="-mr-2"
+        onPress={() => getOutbox(conversationId).retryMessage(clientId, getSeenSeq(conversationId))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BubbleRow } from '../../utils/thread-rows';
+import { Text } from '../ui/Text';
+import { FailedSendActions } from './FailedSendActions';
+import { MessageBubble } from './MessageBubble';
+
+interface Props {
+  conversationId: string;
+  row: BubbleRow;
+}
+
+export function MessageItem({ conversationId, row }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <MessageBubble row={row} />
+      {row.hasSeenLabel && (
+        <Text aria-hidden variant="caption" color="secondary" className="self-end px-1 pt-0.5">
+          {t('thread.delivery.seen')}
+        </Text>
+      )}
+      {row.delivery === 'failed' && (
+        <FailedSendActions conversationId={conversationId} clientId={row.key} />
+      )}
+    </>
+  );
+}

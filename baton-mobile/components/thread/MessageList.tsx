@@ -1,0 +1,95 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useThreadRows } from '../../hooks/useThreadRows';
+import { useThreadScroll } from '../../hooks/useThreadScroll';
+import type { Thread } from '../../types/thread';
+import { hasNewerMessages } from '../../utils/thread';
+import type { ThreadRow } from '../../utils/thread-rows';
+import { AiDraftBubble } from './AiDraftBubble';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { MessageListRow } from './MessageListRow';
+import { PageStatusRow } from './PageStatusRow';
+import { VisitorTypingBubble } from './VisitorTypingBubble';
+
+const ESTIMATED_ROW_HEIGHT = 64;
+
+export interface MessageListProps {
+  conversationId: string;
+  thread: Thread;
+  isReadOnly: boolean;
+  listRef: RefObject<LegendListRef | null>;
+  onShowLatest: () => void;
+}
+
+function getRowKey(row: ThreadRow): string {
+  return row.key;
+}
+
+function getRowType(row: ThreadRow): string {
+  return row.type === 'bubble' ? row.variant : row.type;
+}
+
+export function MessageList({
+  conversationId,
+  thread,
+  isReadOnly,
+  listRef,
+  onShowLatest,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const rows = useThreadRows(conversationId, thread);
+  const { initialIndex, isAtLatest, handleReady, loadOlderPage, loadNewerPage } = useThreadScroll({
+    conversationId,
+    thread,
+    rows,
+    listRef,
+  });
+  const isOldRange = hasNewerMessages(thread);
+
+  const footer = isOldRange ? (
+    <PageStatusRow status={thread.pageStatus.newer} onRetry={loadNewerPage} />
+  ) : (
+    <View className="px-4 pb-3">
+      <VisitorTypingBubble conversationId={conversationId} />
+      {!isReadOnly && <AiDraftBubble conversationId={conversationId} />}
+    </View>
+  );
+
+  return (
+    <View role="region" aria-label={t('thread.messages')} className="flex-1">
+      <LegendList
+        ref={listRef}
+        style={StyleSheet.absoluteFill}
+        data={rows}
+        renderItem={({ item }) => <MessageListRow conversationId={conversationId} row={item} />}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        itemsAreEqual={shallow}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        recycleItems
+        alignItemsAtEnd
+        initialScrollAtEnd={initialIndex === null}
+        initialScrollIndex={
+          initialIndex === null
+            ? undefined
+            : { index: initialIndex, viewPosition: 0.5, viewPositionFallback: 'start' }
+        }
+        maintainScrollAtEnd={!isOldRange}
+        maintainVisibleContentPosition
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <PageStatusRow status={thread.pageStatus.older} onRetry={loadOlderPage} />
+        }
+        ListFooterComponent={footer}
+        onReady={handleReady}
+        onStartReached={loadOlderPage}
+        onEndReached={loadNewerPage}
+      />
+      {!isAtLatest && <JumpToLatestButton thread={thread} onPress={onShowLatest} />}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { getTextDirection } from '@baton/core/text/direction';
+import type { ReactElement, ReactNode } from 'react';
+import { copyMessage, openMessageLink } from '../../lib/message-actions';
+import type { MessageSegment } from '../../utils/message-segments';
+import type { BubbleVariant } from '../../utils/thread-rows';
+import { Text } from '../ui/Text';
+import { BUBBLE_STYLES } from './bubble-styles';
+
+interface Props {
+  variant: BubbleVariant;
+  body: string;
+  segments: MessageSegment[];
+}
+
+export function MessageText({ variant, body, segments }: Props): ReactElement {
+  const { textColor, linkColor } = BUBBLE_STYLES[variant];
+  const direction = getTextDirection(body);
+
+  function renderSegment(segment: MessageSegment, index: number): ReactNode {
+    switch (segment.type) {
+      case 'text':
+        return segment.text;
+      case 'mention':
+        return (
+          <Text key={index} weight="semibold" color={linkColor}>
+            {segment.text}
+          </Text>
+        );
+      case 'link':
+        return (
+          <Text
+            key={index}
+            role="link"
+            color={linkColor}
+            className="underline"
+            onPress={() => openMessageLink(segment.href)}
+            onLongPress={() => void copyMessage(body)}
+          >
+            {segment.text}
+          </Text>
+        );
+    }
+  }
+
+  return (
+    <Text
+      color={textColor}
+      className={`max-w-full grow ${direction === 'rtl' ? 'text-right' : 'text-left'}`}
+      style={{ writingDirection: direction }}
+    >
+      {segments.map(renderSegment)}
+    </Text>
+  );
+}

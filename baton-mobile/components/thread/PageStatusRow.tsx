@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { PageStatus } from '../../types/thread';
+import { Button } from '../ui/Button';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+
+interface Props {
+  status: PageStatus;
+  onRetry: () => void;
+}
+
+/** Has the same height in every status, so that loading a page does not move the messages. */
+export function PageStatusRow({ status, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+
+  return (
+    <View className="min-h-11 flex-row items-center justify-center px-4">
+      {status === 'loading' && <Spinner />}
+      {status === 'failed' && (
+        <Text variant="caption" color="secondary" className="shrink text-center">
+          {t(isOffline ? 'thread.pageOffline' : 'thread.pageFailed')}
+        </Text>
+      )}
+      {status === 'failed' && !isOffline && (
+        <Button variant="text" size="compact" label={t('common.retry')} onPress={onRetry} />
+      )}
+    </View>
+  );
+}

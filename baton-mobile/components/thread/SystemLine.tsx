@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { formatClockTime } from '../../utils/message-time';
+import type { SystemRow } from '../../utils/thread-rows';
+import { Text } from '../ui/Text';
+
+interface Props {
+  row: SystemRow;
+}
+
+export function SystemLine({ row }: Props): ReactElement {
+  return (
+    <Text
+      role="note"
+      variant="caption"
+      color={row.isEscalation ? 'note' : 'secondary'}
+      className="px-4 py-0.5 text-center"
+    >
+      <Text weight={row.isEscalation ? 'semibold' : 'medium'}>{row.text}</Text>
+      {` · ${formatClockTime(row.time)}`}
+    </Text>
+  );
+}

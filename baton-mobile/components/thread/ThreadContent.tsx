@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { retryFailedListeners } from '../../lib/listener-recovery';
+import { useOutboxStore } from '../../store/outbox.store';
+import { useThreadStore } from '../../store/thread.store';
+import { EMPTY_THREAD } from '../../utils/thread';
+import { ErrorState } from '../ui/ErrorState';
+import { MessageList, type MessageListProps } from './MessageList';
+import { ThreadPlaceholder } from './ThreadPlaceholder';
+
+type Props = Omit<MessageListProps, 'thread'>;
+
+export function ThreadContent(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const thread = useThreadStore((threads) => threads[props.conversationId] ?? EMPTY_THREAD);
+  const outboxCount = useOutboxStore((outboxes) => outboxes[props.conversationId]?.length ?? 0);
+
+  if (thread.messages.length > 0 || outboxCount > 0) {
+    return <MessageList key={thread.rangeVersion} thread={thread} {...props} />;
+  }
+  if (thread.status === 'failed') {
+    return <ErrorState message={t('thread.loadFailed')} onRetry={retryFailedListeners} />;
+  }
+  return <ThreadPlaceholder />;
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { listenToForegroundState } from '../services/device.service';
+import { useConnectionStore } from '../store/connection.store';
+import { useThreadStore } from '../store/thread.store';
+import { jumpToMessage } from '../sync/message.sync';
+import { publishPresence } from '../sync/presence.sync';
+import { markRead } from '../sync/read-marker.sync';
+import { openThread } from '../sync/thread.sync';
+import { useSession } from './useSession';
+
+function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const [isForeground, setIsForeground] = useState(true);
+  useEffect(() => listenToForegroundState(setIsForeground), []);
+  return isFocused && isForeground;
+}
+
+/**
+ * Syncs a conversation's thread while the screen is mounted. While the screen is also visible, it
+ * publishes presence and advances the read marker.
+ */
+export function useThreadSubscription(conversationId: string, targetMessageId?: string): void {
+  const session = useSession();
+  const isVisible = useIsScreenVisible();
+  const isConnected = useConnectionStore((state) => state.status === 'live');
+  const status = useThreadStore((threads) => threads[conversationId]?.status);
+  const lastMessageTime = useThreadStore(
+    (threads) => threads[conversationId]?.latestMessages.at(-1)?.created_at,
+  );
+  // While connected, the server's first page may still replace the cached range.
+  const canJump = status === 'live' || (status === 'cached' && !isConnected);
+
+  useEffect(() => openThread(session, conversationId), [session, conversationId]);
+
+  useEffect(() => {
+    if (isVisible && isConnected) return publishPresence(session, conversationId);
+  }, [session, conversationId, isVisible, isConnected]);
+
+  useEffect(() => {
+    if (isVisible && lastMessageTime !== undefined) markRead(conversationId, lastMessageTime);
+  }, [conversationId, isVisible, lastMessageTime]);
+
+  useEffect(() => {
+    if (canJump && targetMessageId) void jumpToMessage(session, conversationId, targetMessageId);
+  }, [session, conversationId, canJump, targetMessageId]);
+}

@@ -1,0 +1,14 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
+import { i18n } from './i18n';
+import { showToast } from './toast';
+
+export async function copyMessage(body: string): Promise<void> {
+  const isCopied = await setStringAsync(body);
+  if (isCopied) showToast(i18n.t('thread.copied'));
+  else showToast(i18n.t('thread.copyFailed'), 'error');
+}
+
+export function openMessageLink(href: string): void {
+  Linking.openURL(href).catch(() => showToast(i18n.t('thread.linkFailed'), 'error'));
+}

@@ -1,13 +1,16 @@
 import { find } from 'linkifyjs';
 
 const ALLOWED_SCHEME_PATTERN = /^(https?:\/\/|mailto:)/i;
+// linkifyjs includes CJK and Arabic punctuation in a URL, and CJK text has no space after it.
+const URL_TERMINATOR_PATTERN = /[、。，！？；：（）「」『』【】《》،؛؟]/g;
 
 export type TextSegment =
   { type: 'text'; text: string } | { type: 'link'; text: string; href: string };
 
 /** Splits `text` at its http(s) and mailto links. The segments concatenate to `text`. */
 export function splitLinks(text: string): TextSegment[] {
-  const links = find(text, { defaultProtocol: 'https' }).filter(({ href }) =>
+  const delimitedText = text.replace(URL_TERMINATOR_PATTERN, ' ');
+  const links = find(delimitedText, { defaultProtocol: 'https' }).filter(({ href }) =>
     ALLOWED_SCHEME_PATTERN.test(href),
   );
   const segments: TextSegment[] = [];

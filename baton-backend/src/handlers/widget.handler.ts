@@ -4,9 +4,10 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import express, { type Express } from 'express';
 
-// File names carry no hash, so a page that was opened before a deployment can still load chat.js.
+// File names carry no hash, so a page opened before a deployment can still load the lazy bundles.
 const CACHE_CONTROL_BY_FILE = {
   'widget.js': 'public, max-age=300',
+  'panel.js': 'public, no-cache',
   'chat.js': 'public, no-cache',
 };
 

@@ -1,0 +1,4 @@
+declare module '*.css' {
+  const stylesheetText: string;
+  export default stylesheetText;
+}

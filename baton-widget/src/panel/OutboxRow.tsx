@@ -1,0 +1,42 @@
+import type { VNode } from 'preact';
+import { useLayoutEffect, useState } from 'preact/hooks';
+import type { Actions } from './actions';
+import { getDelivery } from '../store/outbox';
+import type { OutboxMessage } from '../store/state';
+
+const DELIVERY_LABELS = { sending: 'Sending…', sent: 'Sent', failed: 'Not sent' };
+
+interface Props {
+  message: OutboxMessage;
+  actions: Actions;
+}
+
+export function OutboxRow({ message, actions }: Props): VNode {
+  const [, setRenderTime] = useState(0);
+  const delivery = getDelivery(message);
+
+  // The delivery state depends on the clock, so the row renders again at the deadline.
+  useLayoutEffect(() => {
+    if (delivery !== 'sending') return;
+    const timer = setTimeout(() => setRenderTime(Date.now()), message.deadline - Date.now());
+    return () => clearTimeout(timer);
+  });
+
+  return (
+    <article class={`message visitor ${delivery}`}>
+      <div class="bubble">
+        <p dir="auto">{message.body}</p>
+        <small>{DELIVERY_LABELS[delivery]}</small>
+      </div>
+      {delivery === 'failed' && (
+        <div class="failure">
+          <span role="alert">{message.refusal ?? 'Couldn’t send. Check your connection.'}</span>
+          <button onClick={() => actions.discardMessage(message)}>Discard</button>
+          <button class="error" onClick={() => actions.retryMessage(message)}>
+            Retry
+          </button>
+        </div>
+      )}
+    </article>
+  );
+}

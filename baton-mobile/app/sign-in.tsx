@@ -16,7 +16,7 @@ export default function SignInScreen(): ReactElement {
       <View className="items-center gap-1 pb-2">
         <Logo size={72} />
         <Text role="heading" variant="title" className="mt-3">
-          {t('auth.productName')}
+          {t('common.appName')}
         </Text>
         <Text color="secondary" className="text-center">
           {t('auth.tagline')}

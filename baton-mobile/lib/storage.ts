@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ZodType } from 'zod';
 import type { Session } from '../types/session';
 
+const OWNER_KEY = 'baton/owner';
 const USER_KEY_PREFIX = 'baton/user/';
 
 // Incrementing a version abandons that namespace's entries; `setStorageOwner` then deletes them.
@@ -46,9 +47,15 @@ function isOwnerKey(key: string): boolean {
  */
 export async function setStorageOwner(uid: string | null): Promise<void> {
   ownerUid = uid;
+  await (uid ? AsyncStorage.setItem(OWNER_KEY, uid) : AsyncStorage.removeItem(OWNER_KEY));
   const keys = await AsyncStorage.getAllKeys();
   const staleKeys = keys.filter((key) => key.startsWith(USER_KEY_PREFIX) && !isOwnerKey(key));
   if (staleKeys.length > 0) await AsyncStorage.multiRemove(staleKeys);
+}
+
+/** The `uid` of the last `setStorageOwner` call, which may have preceded a restart. */
+export function readStorageOwner(): Promise<string | null> {
+  return AsyncStorage.getItem(OWNER_KEY).catch(() => null);
 }
 
 /** Reads a copy of server data. Resolves to null if it is missing, unreadable or fails `schema`. */

@@ -44,6 +44,10 @@ export async function revalidateAuthUser(): Promise<void> {
     .catch(() => undefined);
 }
 
+export function waitForAuthInitialization(): Promise<void> {
+  return getDependencies().auth.authStateReady();
+}
+
 export function signOutAuthUser(): Promise<void> {
   return signOut(getDependencies().auth);
 }

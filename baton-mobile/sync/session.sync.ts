@@ -1,9 +1,13 @@
 import { membershipSchema, type Access, type Membership } from '@baton/core/models/member';
 import { z } from 'zod';
 import { getDependencies } from '../lib/dependencies';
-import { readCacheEntry, setStorageOwner, writeCacheEntry } from '../lib/storage';
+import { readCacheEntry, readStorageOwner, setStorageOwner, writeCacheEntry } from '../lib/storage';
 import { listenToAccess } from '../services/access.service';
-import { listenToAuthUser, signOutAuthUser } from '../services/auth.service';
+import {
+  listenToAuthUser,
+  signOutAuthUser,
+  waitForAuthInitialization,
+} from '../services/auth.service';
 import { callTeam } from '../services/command.service';
 import { listenToForegroundState } from '../services/device.service';
 import { useConnectionStore } from '../store/connection.store';
@@ -16,53 +20,49 @@ import type { AuthUser, Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
 import { combineUnsubscribes } from '../utils/subscriptions';
 
-const JOIN_TIMEOUT_MS = 30_000;
+const JOIN_OPTIONS = { timeout: 30_000 };
 const PUSH_UNREGISTER_TIMEOUT_MS = 3000;
-const MEMBERSHIPS_ENTRY = 'memberships';
+const SESSION_ENTRY = 'session';
 
-const savedMembershipsSchema = z.object({
+const savedSessionSchema = z.object({
+  email: z.string(),
   memberships: z.array(membershipSchema),
   workspaceId: z.string(),
 });
 
-const { getState, setState } = useSessionStore;
+const { getInitialState, getState, setState } = useSessionStore;
 
-function createSession(
-  uid: string,
-  memberships: Membership[],
-  workspaceId: string,
-): Session | null {
-  const membership = memberships.find(({ workspace_id }) => workspace_id === workspaceId);
-  return membership ? { uid, workspaceId, memberId: membership.member_id } : null;
+function saveSession(): void {
+  const { user, memberships, session } = getState();
+  if (!user || !session) return;
+  const { workspaceId } = session;
+  void writeCacheEntry(user, SESSION_ENTRY, { email: user.email, memberships, workspaceId });
 }
 
-function saveMemberships(): void {
-  const { session, memberships } = getState();
-  if (!session) return;
-  const { uid, workspaceId } = session;
-  void writeCacheEntry({ uid }, MEMBERSHIPS_ENTRY, { memberships, workspaceId });
+/** Resets the store synchronously, which stops every sync, then deletes other users' storage. */
+function replaceUser(
+  user: AuthUser | null,
+  signOutReason: SignOutReason | null = null,
+): Promise<void> {
+  setState({ ...getInitialState(), isRestoring: getState().isRestoring, user, signOutReason });
+  return setStorageOwner(user?.uid ?? null).catch(console.warn);
 }
 
 /** Opens and remembers a workspace. Returns false if the user is not a member of `workspaceId`. */
 export function switchWorkspace(workspaceId: string): boolean {
-  const { user, memberships, session: previousSession } = getState();
-  if (previousSession?.workspaceId === workspaceId) return true;
-  const session = user && createSession(user.uid, memberships ?? [], workspaceId);
-  if (!session) return false;
-  setState({ session });
-  saveMemberships();
+  const { user, memberships, session } = getState();
+  const membership = memberships?.find(({ workspace_id }) => workspace_id === workspaceId);
+  if (!user || !membership) return false;
+  if (session?.workspaceId !== workspaceId) {
+    setState({ session: { uid: user.uid, workspaceId, memberId: membership.member_id } });
+    saveSession();
+  }
   return true;
-}
-
-/** Resets the store synchronously, which stops every sync, then deletes the user's storage. */
-function clearUser(signOutReason: SignOutReason | null): Promise<void> {
-  setState({ ...useSessionStore.getInitialState(), isRestoring: false, signOutReason });
-  return setStorageOwner(null).catch(console.warn);
 }
 
 async function unregisterPush(): Promise<void> {
   const unregistration = getDependencies().pushChannel?.unregister().catch(console.warn);
-  if (useConnectionStore.getState().status !== 'live') return;
+  if (useConnectionStore.getState().status === 'offline') return;
   await Promise.race([
     unregistration,
     new Promise((resolve) => setTimeout(resolve, PUSH_UNREGISTER_TIMEOUT_MS)),
@@ -70,25 +70,27 @@ async function unregisterPush(): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
+  // The SDK defers a sign-out until it has initialized, and the screen must not claim it earlier.
+  await waitForAuthInitialization();
   // Deleting the push subscriptions requires the user's token.
   await unregisterPush();
-  await Promise.all([clearUser(null), signOutAuthUser()]);
+  await Promise.all([replaceUser(null), signOutAuthUser()]);
 }
 
-/** Signs out after a removal. The workspace's data leaves the screen before any request is made. */
+/** Signs out after a removal. The workspace's data leaves the screen without awaiting a request. */
 export async function handleAccessRemoved(): Promise<void> {
-  await Promise.all([unregisterPush(), clearUser('accessRemoved')]);
+  await Promise.all([unregisterPush(), replaceUser(null, 'accessRemoved')]);
   await signOutAuthUser();
 }
 
-/** Stores `memberships`, with the role of the active workspace taken from `access`. */
+/** Stores `memberships`, with the role in the active workspace taken from `access`. */
 function updateMemberships(memberships: Membership[], access: Access): void {
   setState({
     memberships: memberships.map((membership) =>
       membership.member_id === access.member_id ? { ...membership, role: access.role } : membership,
     ),
   });
-  saveMemberships();
+  saveSession();
 }
 
 function applyJoinResult(memberships: Membership[]): void {
@@ -109,15 +111,13 @@ export async function refreshMemberships(): Promise<void> {
   const { user, joinStatus } = getState();
   if (!user || joinStatus === 'pending') return;
   setState({ joinStatus: 'pending' });
-  const response = await callTeam<'join'>({ command: 'join' }, { timeout: JOIN_TIMEOUT_MS }).catch(
-    () => null,
-  );
+  const response = await callTeam<'join'>({ command: 'join' }, JOIN_OPTIONS).catch(() => null);
   if (getState().user !== user) return;
   setState({ joinStatus: response ? 'idle' : 'failed' });
   if (response) applyJoinResult(response.memberships);
 }
 
-/** Repeats `join` on return to the foreground and after an outage, to pick up what was missed. */
+/** Repeats `join` on return to the foreground and after an outage. */
 export function startMembershipSync(): Unsubscribe {
   return combineUnsubscribes([
     listenToForegroundState((isForeground) => {
@@ -138,27 +138,29 @@ export function startAccessSync(session: Session): Unsubscribe {
   });
 }
 
-/** Follows Firebase Auth. A remembered workspace opens from storage, with `join` behind it. */
+async function restoreSession(): Promise<void> {
+  const uid = await readStorageOwner();
+  const saved = uid && (await readCacheEntry({ uid }, SESSION_ENTRY, savedSessionSchema));
+  if (!saved) return;
+  void replaceUser({ uid, email: saved.email });
+  setState({ memberships: saved.memberships });
+  switchWorkspace(saved.workspaceId);
+  setState({ isRestoring: false });
+}
+
+function handleAuthUser(user: AuthUser | null): void {
+  const { user: previousUser, signOutReason } = getState();
+  if (!user) void replaceUser(null, previousUser ? 'expired' : signOutReason);
+  else if (user.uid !== previousUser?.uid) void replaceUser(user);
+  setState({ isRestoring: false });
+  void refreshMemberships();
+}
+
+/**
+ * Opens the saved session, then follows Firebase Auth. The SDK reports a persisted user only after
+ * an account lookup, which takes up to 60 s on a stalled connection.
+ */
 export function startAuthSync(): Unsubscribe {
-  let latestUser: AuthUser | null = null;
-
-  async function restoreUser(user: AuthUser): Promise<void> {
-    void setStorageOwner(user.uid).catch(console.warn);
-    const saved = await readCacheEntry(user, MEMBERSHIPS_ENTRY, savedMembershipsSchema);
-    if (user !== latestUser) return;
-    setState({
-      ...useSessionStore.getInitialState(),
-      isRestoring: false,
-      user,
-      memberships: saved?.memberships ?? null,
-      session: saved && createSession(user.uid, saved.memberships, saved.workspaceId),
-    });
-    await refreshMemberships();
-  }
-
-  return listenToAuthUser((user) => {
-    latestUser = user;
-    if (user) void restoreUser(user);
-    else void clearUser(getState().user ? 'expired' : getState().signOutReason);
-  });
+  const subscription = restoreSession().then(() => listenToAuthUser(handleAuthUser));
+  return () => void subscription.then((unsubscribe) => unsubscribe());
 }

@@ -24,7 +24,7 @@ interface Props {
 export function InviteForm({ onInvited }: Props): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm<z.infer<typeof invitationSchema>>({
     resolver: zodResolver(invitationSchema),
     defaultValues: { email: '', role: 'operator' },
   });

@@ -17,6 +17,13 @@ export class SignInPage {
     await this.submitButton.click();
   }
 
+  /** The reset form takes its address from the sign-in form. */
+  async requestPasswordReset(email: string): Promise<void> {
+    await this.emailField.fill(email);
+    await this.page.getByRole('link', { name: 'Forgot password' }).click();
+    await this.page.getByRole('button', { name: 'Send reset link' }).click();
+  }
+
   /** Returns the popup that shows the account chooser. */
   async openGoogleChooser(): Promise<Page> {
     const popup = this.page.waitForEvent('popup');

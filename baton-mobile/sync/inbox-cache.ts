@@ -1,6 +1,7 @@
 import { INBOX_FILTER_NAMES } from '@baton/core/conversation/inbox-filters';
 import { conversationSchema } from '@baton/core/models/conversation';
 import { z } from 'zod';
+import { MAX_CACHED_CONVERSATIONS } from '../services/message-cache.service';
 import {
   getConversations,
   upsertConversations,
@@ -11,7 +12,6 @@ import { mergeReadMarkers, useReadMarkerStore } from '../store/read-marker.store
 
 // At about 1 KB per conversation the entry stays under 0.5 MB of the 6 MB that Android allows.
 const MAX_CACHED_ROWS_PER_LIST = 50;
-const MAX_CACHED_OPENED_CONVERSATIONS = 30;
 
 export const cachedInboxSchema = z.object({
   lists: z.array(
@@ -28,9 +28,7 @@ export function createCachedInbox(): CachedInbox {
     const { conversationIds } = selectList(useInboxStore.getState(), name);
     return { name, conversationIds: conversationIds.slice(0, MAX_CACHED_ROWS_PER_LIST) };
   });
-  const openedIds = useConversationStore
-    .getState()
-    .openedIds.slice(0, MAX_CACHED_OPENED_CONVERSATIONS);
+  const openedIds = useConversationStore.getState().openedIds.slice(0, MAX_CACHED_CONVERSATIONS);
   const cachedIds = new Set([...lists.flatMap((list) => list.conversationIds), ...openedIds]);
   const markers = Object.entries(useReadMarkerStore.getState().lastReadAtById);
   return {

@@ -16,6 +16,8 @@ const conversationWrite = { ...workspaceWrite, conversation_id: idSchema };
 /** A counter value that the caller last saw. Omitting it skips the comparison. */
 const observedCounter = z.int().nonnegative().nullish();
 
+export const searchQuerySchema = createRequiredTextSchema('A search', MAX_LENGTH.searchQuery);
+
 export const teamCommandSchema = z.discriminatedUnion('command', [
   z.object({ command: z.literal('join') }),
 
@@ -49,7 +51,7 @@ export const teamCommandSchema = z.discriminatedUnion('command', [
   z.object({
     command: z.literal('search'),
     ...workspaceRead,
-    query: createRequiredTextSchema('A search', MAX_LENGTH.searchQuery),
+    query: searchQuerySchema,
     cursor: idSchema.nullish(),
   }),
 

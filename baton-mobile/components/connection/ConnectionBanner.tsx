@@ -16,7 +16,7 @@ export function ConnectionBanner(): ReactNode {
     <View
       role="status"
       aria-live="polite"
-      className="bg-note-tint flex-row items-center justify-center gap-2 px-4 py-2"
+      className="flex-row items-center justify-center gap-2 bg-note-tint px-4 py-2"
     >
       <Icon name={isOffline ? 'cloud-offline-outline' : 'sync-outline'} size={16} color="note" />
       <Text variant="chip" color="note" className="shrink">

@@ -1,0 +1,79 @@
+import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDisplayedOrder } from '../../hooks/useDisplayedOrder';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRefresh } from '../../hooks/useRefresh';
+import { selectList, useInboxStore } from '../../store/inbox.store';
+import { loadNextPage } from '../../sync/inbox.sync';
+import { ConversationRow, type RowHandlers } from './ConversationRow';
+import { ListPlaceholder } from './ListPlaceholder';
+import { NextPageFooter } from './NextPageFooter';
+import { ESTIMATED_ROW_HEIGHT } from './RowLayout';
+
+/** Within this scroll offset, the list scrolls to reveal a new first row. */
+const TOP_THRESHOLD = 24;
+
+interface Props extends RowHandlers {
+  filterName: InboxFilterName;
+  isLayoutLocked: boolean;
+}
+
+export function ConversationList({
+  filterName,
+  isLayoutLocked,
+  layoutLock,
+  onLongPress,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const list = useInboxStore((state) => selectList(state, filterName));
+  const { ids, movedIds } = useDisplayedOrder(list.conversationIds, isLayoutLocked);
+  const { isRefreshing, refreshData } = useRefresh();
+  const isOffline = useIsOffline();
+  const handleLoadNextPage = (): void => loadNextPage(filterName);
+
+  return (
+    <View role="region" aria-label={t('inbox.conversations')} className="flex-1">
+      <LegendList
+        data={ids}
+        keyExtractor={(id) => id}
+        renderItem={({ item }) => (
+          <ConversationRow
+            conversationId={item}
+            layoutLock={layoutLock}
+            onLongPress={onLongPress}
+          />
+        )}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        maintainVisibleContentPosition={{
+          data: true,
+          autoscrollToTopThreshold: TOP_THRESHOLD,
+          // Anchoring on a row that moved to the top would scroll the list there with it.
+          shouldRestorePosition: (id) => !movedIds.has(id),
+        }}
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1 }}
+        keyboardDismissMode="on-drag"
+        refreshing={isRefreshing}
+        onRefresh={refreshData}
+        onScrollBeginDrag={() => layoutLock.beginInteraction('drag')}
+        onScrollEndDrag={() => layoutLock.endInteraction('drag')}
+        onScroll={layoutLock.extendLock}
+        onEndReached={handleLoadNextPage}
+        onEndReachedThreshold={1}
+        ListEmptyComponent={
+          <ListPlaceholder filterName={filterName} status={list.status} onRetry={refreshData} />
+        }
+        ListFooterComponent={
+          <NextPageFooter
+            status={isOffline ? 'none' : list.nextPageStatus}
+            onRetry={handleLoadNextPage}
+          />
+        }
+      />
+    </View>
+  );
+}

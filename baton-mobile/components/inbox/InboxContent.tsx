@@ -1,0 +1,29 @@
+import type { Conversation } from '@baton/core/models/conversation';
+import { useState, type ReactElement } from 'react';
+import { useLayoutLock } from '../../hooks/useLayoutLock';
+import { selectFilterName, useInboxStore } from '../../store/inbox.store';
+import { ConversationList } from './ConversationList';
+import { NeedsHumanStrip } from './NeedsHumanStrip';
+import { QuickActionsSheet } from './QuickActionsSheet';
+
+export function InboxContent(): ReactElement {
+  const filterName = useInboxStore(selectFilterName);
+  const [isLayoutLocked, layoutLock] = useLayoutLock();
+  const [actionTarget, setActionTarget] = useState<Conversation | null>(null);
+
+  return (
+    <>
+      <NeedsHumanStrip isLayoutLocked={isLayoutLocked} />
+      <ConversationList
+        key={filterName}
+        filterName={filterName}
+        isLayoutLocked={isLayoutLocked}
+        layoutLock={layoutLock}
+        onLongPress={setActionTarget}
+      />
+      {actionTarget && (
+        <QuickActionsSheet conversation={actionTarget} onClose={() => setActionTarget(null)} />
+      )}
+    </>
+  );
+}

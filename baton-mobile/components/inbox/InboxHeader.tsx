@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useDirectoryStore } from '../../store/directory.store';
+import { selectActiveMembership, useSessionStore } from '../../store/session.store';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { Header } from '../ui/Header';
+import { IconButton } from '../ui/IconButton';
+
+function RefreshButton(): ReactElement {
+  const { t } = useTranslation();
+  const { isRefreshing, refreshData } = useRefresh();
+  const isOffline = useIsOffline();
+  return (
+    <IconButton
+      icon="refresh-outline"
+      label={t('inbox.refresh')}
+      isBusy={isRefreshing}
+      disabled={isOffline}
+      onPress={refreshData}
+    />
+  );
+}
+
+export function InboxHeader({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const workspaceName = useDirectoryStore((state) => state.workspace?.name);
+  const nameAtJoin = useSessionStore((state) => selectActiveMembership(state)?.workspace_name);
+
+  const actions = (
+    <>
+      {/* Browsers have no pull-to-refresh control. */}
+      {Platform.OS === 'web' && <RefreshButton />}
+    </>
+  );
+  return (
+    <Header title={t('inbox.title')} subtitle={workspaceName ?? nameAtJoin} actions={actions}>
+      {children}
+      <ConnectionBanner />
+    </Header>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
+import { useNow } from '../../hooks/useNow';
+import { useConversationStore } from '../../store/conversation.store';
+import { selectList, toggleNeedsHuman, useInboxStore } from '../../store/inbox.store';
+import { formatCount } from '../../utils/inbox-rows';
+import { formatDuration } from '../../utils/time';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  isLayoutLocked: boolean;
+}
+
+/** Summarizes the conversations that await a person. A press toggles their list. */
+export function NeedsHumanStrip({ isLayoutLocked }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const now = useNow(RELATIVE_TIME_INTERVAL_MS);
+  const isSelected = useInboxStore((state) => state.isNeedsHumanSelected);
+  const ids = useInboxStore((state) => selectList(state, 'needs_human').conversationIds);
+  const longestWaitStart = useConversationStore(
+    (state) => state.conversationsById[ids[0] ?? '']?.waiting_since,
+  );
+
+  // Showing or hiding the strip shifts the rows below it.
+  const shouldBeVisible = isSelected || ids.length > 0;
+  const [isVisible, setIsVisible] = useState(shouldBeVisible);
+  if (!isLayoutLocked && isVisible !== shouldBeVisible) setIsVisible(shouldBeVisible);
+  if (!isVisible) return null;
+
+  const summary = t('inbox.needsHuman.summary', {
+    count: ids.length,
+    countLabel: formatCount(ids.length),
+    wait: formatDuration(now - (longestWaitStart ?? now)),
+  });
+  const color = isSelected ? 'surface' : 'note';
+  return (
+    <Touchable
+      aria-expanded={isSelected}
+      className={`min-h-11 flex-row items-center gap-2 border-b-hair border-hairline px-4 py-2 ${isSelected ? 'bg-note' : 'bg-note-tint'}`}
+      onPress={toggleNeedsHuman}
+    >
+      <Icon name="hand-left-outline" size={18} color={color} />
+      <Text variant="preview" weight="semibold" color={color} className="flex-1">
+        {summary}
+      </Text>
+      <Icon name={isSelected ? 'close' : 'chevron-forward'} size={18} color={color} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Conversation } from '@baton/core/models/conversation';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
+import { useNow } from '../../hooks/useNow';
+import { formatRelativeTime } from '../../utils/time';
+import { Avatar } from '../ui/Avatar';
+import { Text } from '../ui/Text';
+import { RowBadges } from './RowBadges';
+
+export const ESTIMATED_ROW_HEIGHT = 97;
+
+interface Props {
+  conversation: Conversation;
+  /** Replaces the plain visitor label. */
+  title?: ReactNode;
+  /** Rendered after the time. */
+  indicator?: ReactNode;
+  /** The preview line. */
+  children: ReactNode;
+}
+
+/** The layout that inbox rows and search hits share. */
+export function RowLayout({ conversation, title, indicator, children }: Props): ReactElement {
+  const now = useNow(RELATIVE_TIME_INTERVAL_MS);
+  return (
+    <View className="flex-row items-start gap-3 border-b-hair border-hairline bg-surface px-4 py-3">
+      <Avatar name={conversation.visitor_label} size={52} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" numberOfLines={1} className="flex-1 text-left">
+            {title ?? conversation.visitor_label}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatRelativeTime(conversation.last_message_at, now)}
+          </Text>
+          {indicator}
+        </View>
+        {children}
+        <RowBadges conversation={conversation} now={now} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Conversation } from '@baton/core/models/conversation';
+import { FORMER_MEMBER_NAME } from '@baton/core/models/member';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '../../hooks/useMember';
+import { useSession } from '../../hooks/useSession';
+import { Text } from '../ui/Text';
+
+function getShortName(displayName = FORMER_MEMBER_NAME): string {
+  return displayName === FORMER_MEMBER_NAME ? displayName : displayName.trim().replace(/\s.*/s, '');
+}
+
+/** The preview, prefixed with its sender unless that is the visitor or the system. */
+function usePreviewText({ last_message_preview: text, preview_source }: Conversation): string {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const member = useMember(preview_source?.sender_member_id ?? null);
+
+  if (preview_source?.sender_type === 'ai') {
+    return t('inbox.row.reply', { sender: t('inbox.row.ai'), text });
+  }
+  if (preview_source?.sender_type !== 'operator') return text;
+  const isMine = preview_source.sender_member_id === memberId;
+  const sender = isMine ? t('inbox.row.you') : getShortName(member?.display_name);
+  return t(`inbox.row.${preview_source.kind}`, { sender, text });
+}
+
+interface Props {
+  conversation: Conversation;
+  isUnread: boolean;
+}
+
+export function RowPreview({ conversation, isUnread }: Props): ReactElement {
+  const text = usePreviewText(conversation);
+  return (
+    <Text
+      variant="preview"
+      weight={isUnread ? 'semibold' : 'regular'}
+      color={isUnread ? 'primary' : 'secondary'}
+      numberOfLines={1}
+      className="text-left"
+    >
+      {text}
+    </Text>
+  );
+}

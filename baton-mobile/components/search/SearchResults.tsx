@@ -1,0 +1,68 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSearch, type SearchResult } from '../../hooks/useSearch';
+import { getErrorMessage } from '../../lib/error-message';
+import { NextPageFooter } from '../inbox/NextPageFooter';
+import { ESTIMATED_ROW_HEIGHT } from '../inbox/RowLayout';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { Skeleton } from '../ui/Skeleton';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+import { SearchHitRow } from './SearchHitRow';
+
+function SearchPlaceholder({ search }: { search: SearchResult }): ReactElement {
+  const { t } = useTranslation();
+  if (search.isSearching) return <Skeleton />;
+  // The wrapper aligns the message to the top, where the keyboard does not cover it.
+  return (
+    <View>
+      {search.error ? (
+        <ErrorState message={getErrorMessage(search.error)} onRetry={search.retrySearch} />
+      ) : (
+        <EmptyState icon="search-outline" message={t('search.empty')} />
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  query: string;
+}
+
+export function SearchResults({ query }: Props): ReactElement {
+  const { t } = useTranslation();
+  const search = useSearch(query);
+
+  return (
+    <View role="region" aria-label={t('search.results')} className="flex-1">
+      <View className="min-h-9 flex-row items-center gap-2 border-b-hair border-hairline bg-page px-4">
+        <Text variant="chip" weight="medium" color="secondary" className="flex-1">
+          {search.isSavedOnly ? t('search.savedScope') : t('search.scope')}
+        </Text>
+        {search.isSearching && search.hits.length > 0 && <Spinner />}
+      </View>
+      {search.hits.length === 0 ? (
+        <SearchPlaceholder search={search} />
+      ) : (
+        <LegendList
+          data={search.hits}
+          dataKey={search.query}
+          keyExtractor={(hit) => hit.conversation_id}
+          renderItem={({ item }) => <SearchHitRow hit={item} />}
+          recycleItems
+          estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+          style={{ flex: 1 }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          onEndReached={search.loadNextPage}
+          ListFooterComponent={
+            <NextPageFooter status={search.nextPageStatus} onRetry={search.loadNextPage} />
+          }
+        />
+      )}
+    </View>
+  );
+}

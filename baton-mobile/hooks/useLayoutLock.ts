@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+
+// Spans the handover from a press to a drag, and the interval between two scroll events.
+const UNLOCK_DELAY_MS = 300;
+
+type Interaction = 'press' | 'drag';
+
+export interface LayoutLockControls {
+  beginInteraction: (interaction: Interaction) => void;
+  endInteraction: (interaction: Interaction) => void;
+  /** Postpones a pending unlock, for example while a list decelerates. */
+  extendLock: () => void;
+}
+
+/** Tracks whether the user is touching or scrolling a list, when its rows must not move. */
+export function useLayoutLock(): [isLocked: boolean, controls: LayoutLockControls] {
+  const [isLocked, setIsLocked] = useState(false);
+  const interactions = useRef(new Set<Interaction>());
+  const unlockTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function extendLock(): void {
+    clearTimeout(unlockTimer.current);
+    if (interactions.current.size > 0) return;
+    unlockTimer.current = setTimeout(() => setIsLocked(false), UNLOCK_DELAY_MS);
+  }
+
+  function beginInteraction(interaction: Interaction): void {
+    interactions.current.add(interaction);
+    clearTimeout(unlockTimer.current);
+    setIsLocked(true);
+  }
+
+  function endInteraction(interaction: Interaction): void {
+    interactions.current.delete(interaction);
+    extendLock();
+  }
+
+  return [isLocked, { beginInteraction, endInteraction, extendLock }];
+}

@@ -1,0 +1,55 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useLoadAppearance } from '../../hooks/useLoadAppearance';
+import { i18n } from '../../lib/i18n';
+import { queryClient } from '../../lib/query-client';
+import { useSheetStore } from '../../store/sheet.store';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastHost } from './ToastHost';
+
+/** Renders nothing until the fonts and the theme preference have loaded. */
+export function AppProviders({ children }: PropsWithChildren): ReactElement | null {
+  const isAppearanceLoaded = useLoadAppearance();
+  if (!isAppearanceLoaded) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <I18nextProvider i18n={i18n}>
+          <QueryClientProvider client={queryClient}>
+            <ThemeProvider>
+              <AppColumn>{children}</AppColumn>
+            </ThemeProvider>
+          </QueryClientProvider>
+        </I18nextProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Stacks screens, sheets and toasts in one column, centered in a wide window. */
+function AppColumn({ children }: PropsWithChildren): ReactElement {
+  const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
+  return (
+    <View className="flex-1 items-center bg-page">
+      <View className="w-full max-w-2xl flex-1 overflow-hidden border-hairline md:border-x">
+        <BottomSheetModalProvider>
+          {/* Android has no `aria-modal`, so TalkBack would otherwise reach behind a sheet. */}
+          <View
+            className="flex-1"
+            collapsable={false}
+            importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
+          >
+            {children}
+          </View>
+        </BottomSheetModalProvider>
+        <ToastHost />
+      </View>
+    </View>
+  );
+}

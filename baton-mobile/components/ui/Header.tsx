@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { BackButton } from './BackButton';
+import { HeaderSurface } from './HeaderSurface';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  hasBackButton?: boolean;
+  actions?: ReactNode;
+  /** Rendered below the title row, without padding. */
+  children?: ReactNode;
+}
+
+export function Header({ title, subtitle, hasBackButton, actions, children }: Props): ReactElement {
+  return (
+    <HeaderSurface>
+      <View
+        className={`min-h-14 flex-row items-center gap-1 py-1.5 pr-2 ${hasBackButton ? 'pl-1' : 'pl-4'}`}
+      >
+        {hasBackButton && <BackButton />}
+        <View className="flex-1">
+          <Text role="heading" variant={hasBackButton ? 'heading' : 'title'} numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="chip" weight="regular" color="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </HeaderSurface>
+  );
+}

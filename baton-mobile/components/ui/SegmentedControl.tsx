@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text, type TextColor } from './Text';
+import { Touchable } from './Touchable';
+
+interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  /** The color of the label and icon while this option is selected. */
+  color?: TextColor;
+}
+
+interface Props<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: Props<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row px-0.5">
+      {/* The track is shorter than the segments' 44-point touch targets. */}
+      <View className="absolute inset-x-0 inset-y-1 rounded-xl bg-hairline" />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? (option.color ?? 'primary') : 'secondary';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            disabled={disabled}
+            className="min-h-11 min-w-11 shrink grow py-1.5"
+            onPress={() => {
+              if (!isSelected) onChange(option.value);
+            }}
+          >
+            <View
+              className={`grow flex-row items-center justify-center gap-1 rounded-[10px] px-2.5 ${isSelected ? 'bg-surface' : 'bg-hairline'}`}
+            >
+              {option.icon && <Icon name={option.icon} size={14} color={color} />}
+              <Text variant="chip" color={color} numberOfLines={1} className="shrink">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseRequest } from '../../hooks/useCloseRequest';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onCloseRequest: () => void;
+  children: ReactNode;
+}
+
+export function SheetContent({ title, onCloseRequest, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const dialogId = useId();
+  useCloseRequest(dialogId, onCloseRequest);
+
+  return (
+    <View
+      id={dialogId}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      className="flex-1"
+      onAccessibilityEscape={onCloseRequest}
+    >
+      <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+        <View className="bg-surface">
+          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
+            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="secondary"
+              label={t('common.close')}
+              onPress={onCloseRequest}
+            />
+          </View>
+        </View>
+        <View className="px-4 pb-4" style={{ marginBottom: insets.bottom }}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface Props {
+  rowCount?: number;
+}
+
+/** Placeholder rows for a list's first load. */
+export function Skeleton({ rowCount = 6 }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className="shrink overflow-hidden"
+    >
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View
+          key={index}
+          className="flex-row items-center gap-3 px-4 py-3"
+          style={{ opacity: 1 - index / (rowCount + 1) }}
+        >
+          <View className="h-[52px] w-[52px] rounded-[20px] bg-hairline" />
+          <View className="flex-1 gap-2.5">
+            <View className="h-3.5 w-2/5 rounded-full bg-hairline" />
+            <View className="h-3 w-4/5 rounded-full bg-hairline" />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

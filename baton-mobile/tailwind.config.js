@@ -1,0 +1,32 @@
+const path = require('node:path');
+const { hairlineWidth } = require('nativewind/theme');
+const { FONT_FAMILIES, SCRIM_COLOR, THEME_COLORS } = require('./constants/theme');
+
+const roleColors = Object.keys(THEME_COLORS.light).map((role) => [role, `var(--${role})`]);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  // Absolute paths, because Tailwind resolves relative ones against the working directory.
+  content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...Object.fromEntries(roleColors), scrim: SCRIM_COLOR, transparent: 'transparent' },
+    // Each bundled weight is a separate family, so `font-bold` sets fontFamily, not fontWeight.
+    fontFamily: FONT_FAMILIES,
+    fontWeight: {},
+    fontSize: {
+      title: ['24px', '30px'],
+      heading: ['18px', '24px'],
+      label: ['16px', '22px'],
+      body: ['15px', '20px'],
+      preview: ['14px', '20px'],
+      chip: ['13px', '18px'],
+      caption: ['12px', '16px'],
+      tab: ['11px', '14px'],
+    },
+    extend: {
+      borderWidth: { hair: hairlineWidth() },
+    },
+  },
+};

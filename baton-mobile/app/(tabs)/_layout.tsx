@@ -1,0 +1,80 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/ui/Icon';
+import { FONT_FAMILIES } from '../../constants/theme';
+import { useThemeColors } from '../../hooks/useThemeColors';
+
+const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
+
+interface TabIconProps {
+  name: 'chatbubbles' | 'notifications' | 'settings';
+  isFocused: boolean;
+}
+
+function TabIcon({ name, isFocused }: TabIconProps): ReactElement {
+  return isFocused ? (
+    <Icon name={name} size={24} color="accent" />
+  ) : (
+    <Icon name={`${name}-outline`} size={24} color="secondary" />
+  );
+}
+
+export default function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  const unreadCount = 0;
+  const badgeLabel = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : `${unreadCount}`;
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILIES.medium,
+          fontWeight: 'normal',
+          fontSize: 11,
+          lineHeight: 14,
+        },
+        tabBarBadgeStyle: {
+          fontFamily: FONT_FAMILIES.semibold,
+          fontSize: 11,
+          color: colors['on-accent'],
+        },
+      }}
+    >
+      <Tabs.Screen
+        name="index"
+        options={{
+          title: t('tabs.inbox'),
+          tabBarIcon: ({ focused }) => <TabIcon name="chatbubbles" isFocused={focused} />,
+        }}
+      />
+      <Tabs.Screen
+        name="notifications"
+        options={{
+          title: t('tabs.notifications'),
+          tabBarIcon: ({ focused }) => <TabIcon name="notifications" isFocused={focused} />,
+          ...(unreadCount > 0 && {
+            tabBarBadge: badgeLabel,
+            tabBarAccessibilityLabel: t('tabs.notificationsUnread', { unreadCount: badgeLabel }),
+          }),
+        }}
+      />
+      <Tabs.Screen
+        name="settings"
+        options={{
+          title: t('tabs.settings'),
+          tabBarIcon: ({ focused }) => <TabIcon name="settings" isFocused={focused} />,
+        }}
+      />
+    </Tabs>
+  );
+}

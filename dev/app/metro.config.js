@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@baton/mobile/create-metro-config');
+
+module.exports = createMetroConfig(__dirname);

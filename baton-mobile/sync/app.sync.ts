@@ -4,11 +4,15 @@ import type { Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
 import { combineUnsubscribes } from '../utils/subscriptions';
 import { startConnectionSync } from './connection.sync';
+import { startControlSync } from './control.sync';
 import { startDirectorySync } from './directory.sync';
 import { startDraftSync } from './draft.sync';
 import { startInboxSync } from './inbox.sync';
 import { startOutboxSync } from './outbox.sync';
+import { startNotificationSync } from './notification.sync';
+import { startPushSync } from './push.sync';
 import { startAccessSync, startAuthSync, startMembershipSync } from './session.sync';
+import { startSettingsSync } from './settings.sync';
 import { startThreadSync } from './thread.sync';
 
 /** Started in this order when a workspace opens, and stopped in reverse when its session ends. */
@@ -16,10 +20,14 @@ const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
   startAccessSync,
   startConnectionSync,
   startDirectorySync,
+  startSettingsSync,
   startInboxSync,
   startThreadSync,
   startDraftSync,
   startOutboxSync,
+  startControlSync,
+  startNotificationSync,
+  startPushSync,
 ];
 
 function startSessionSyncs(session: Session): Unsubscribe {

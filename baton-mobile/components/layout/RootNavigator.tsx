@@ -4,6 +4,8 @@ import { Fragment, useEffect, type ReactElement } from 'react';
 import { useDeferredLink } from '../../hooks/useDeferredLink';
 import { useIsAdmin } from '../../hooks/useSession';
 import { useSessionStore } from '../../store/session.store';
+import { ResolveDialog } from '../conversation/ResolveDialog';
+import { PushBanner } from '../notifications/PushBanner';
 
 /** When a guard rejects the current route, the router falls back to the first permitted screen. */
 export function RootNavigator(): ReactElement {
@@ -40,6 +42,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="admin/workspace" />
         </Stack.Protected>
       </Stack>
+      {session && <PushBanner />}
+      <ResolveDialog />
     </>
   );
 }

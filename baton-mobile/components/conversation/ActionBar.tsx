@@ -1,0 +1,80 @@
+import { canReturnToAi, canTakeOver } from '@baton/core/conversation/state';
+import type { Conversation } from '@baton/core/models/conversation';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsControlPending } from '../../hooks/useIsControlPending';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { returnToAi } from '../../sync/control.sync';
+import { VisitorSheet } from '../visitor/VisitorSheet';
+import { ActionBarItem } from './ActionBarItem';
+import { AssignSheet } from './AssignSheet';
+import { ModeButton } from './ModeButton';
+import { StatusSheet } from './StatusSheet';
+import { TagSheet } from './TagSheet';
+
+type SheetName = 'assign' | 'status' | 'tags' | 'visitor';
+
+interface Props {
+  conversation: Conversation;
+}
+
+export function ActionBar({ conversation }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isModePending = useIsControlPending(conversation.id, 'mode');
+  const isAssigneePending = useIsControlPending(conversation.id, 'assignee');
+  const isStatusPending = useIsControlPending(conversation.id, 'status');
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const sheetProps = { conversation, onClose: () => setOpenSheet(null) };
+
+  return (
+    <>
+      <View
+        role="toolbar"
+        aria-label={t('conversation.actions.label')}
+        className="flex-row flex-wrap items-center border-t-hair border-hairline bg-surface py-1.5 pl-3 pr-1"
+      >
+        <ModeButton conversation={conversation} />
+        {canTakeOver(conversation) && canReturnToAi(conversation) && (
+          <ActionBarItem
+            icon="sparkles-outline"
+            label={t('conversation.actions.returnToAi')}
+            disabled={isOffline || isModePending}
+            onPress={() => void returnToAi(conversation)}
+          />
+        )}
+        <ActionBarItem
+          icon="person-add-outline"
+          label={t('conversation.actions.assign')}
+          isBusy={isAssigneePending}
+          disabled={isOffline}
+          onPress={() => setOpenSheet('assign')}
+        />
+        <ActionBarItem
+          icon="checkmark-circle-outline"
+          label={t('conversation.actions.status')}
+          isBusy={isStatusPending}
+          disabled={isOffline}
+          onPress={() => setOpenSheet('status')}
+        />
+        <ActionBarItem
+          icon="pricetag-outline"
+          label={t('conversation.actions.tags')}
+          disabled={isOffline}
+          onPress={() => setOpenSheet('tags')}
+        />
+        <ActionBarItem
+          icon="information-circle-outline"
+          label={t('visitor.title')}
+          disabled={isOffline}
+          onPress={() => setOpenSheet('visitor')}
+        />
+      </View>
+      <AssignSheet isOpen={openSheet === 'assign'} {...sheetProps} />
+      <StatusSheet isOpen={openSheet === 'status'} {...sheetProps} />
+      <TagSheet isOpen={openSheet === 'tags'} {...sheetProps} />
+      <VisitorSheet isOpen={openSheet === 'visitor'} {...sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  isBusy?: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export function ActionBarItem({ icon, label, isBusy, ...props }: Props): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      isBusy={isBusy}
+      className="min-h-11 min-w-11 grow items-center justify-center"
+      {...props}
+    >
+      <View aria-hidden className="h-6 justify-center">
+        {isBusy ? <Spinner /> : <Icon name={icon} color="secondary" />}
+      </View>
+      <Text variant="tab" color="secondary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,38 @@
+import { canTakeOver } from '@baton/core/conversation/state';
+import type { Conversation } from '@baton/core/models/conversation';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHasRecentlyChanged } from '../../hooks/useHasRecentlyChanged';
+import { useIsControlPending } from '../../hooks/useIsControlPending';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { returnToAi, takeOver } from '../../sync/control.sync';
+import { Button } from '../ui/Button';
+
+// A press this soon after the action changes was aimed at the previous, opposite action.
+const PRESS_GUARD_MS = 500;
+
+interface Props {
+  conversation: Conversation;
+}
+
+/** Take over while nobody holds the conversation; otherwise Return to AI. */
+export function ModeButton({ conversation }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isPending = useIsControlPending(conversation.id, 'mode');
+  const isTakeover = canTakeOver(conversation);
+  const hasActionChanged = useHasRecentlyChanged(isTakeover, PRESS_GUARD_MS);
+  const changeMode = isTakeover ? takeOver : returnToAi;
+
+  return (
+    <Button
+      size="compact"
+      variant={isTakeover ? 'filled' : 'tinted'}
+      className="mr-1 grow"
+      label={isTakeover ? t('conversation.actions.takeOver') : t('conversation.actions.returnToAi')}
+      isBusy={isPending}
+      disabled={isOffline || hasActionChanged}
+      onPress={() => void changeMode(conversation)}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSession } from '../../hooks/useSession';
+import { useNotificationStore } from '../../store/notification.store';
+import { loadNotifications, loadOlderNotifications } from '../../sync/notification.sync';
+import { NextPageFooter } from '../inbox/NextPageFooter';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { Skeleton } from '../ui/Skeleton';
+import { NotificationRow } from './NotificationRow';
+
+const ESTIMATED_ROW_HEIGHT = 90;
+/** Within this scroll offset, the list scrolls to reveal a new first row. */
+const TOP_THRESHOLD = 24;
+
+export function NotificationList(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const isOffline = useIsOffline();
+  const notifications = useNotificationStore((state) => state.notifications);
+  const status = useNotificationStore((state) => state.listStatus);
+  const handleRetry = (): void => loadNotifications(session);
+
+  useEffect(() => loadNotifications(session), [session]);
+
+  if (notifications.length === 0) {
+    if (status === 'loaded')
+      return <EmptyState icon="notifications-outline" message={t('notifications.empty')} />;
+    if (isOffline)
+      return <EmptyState icon="cloud-offline-outline" message={t('notifications.offline')} />;
+    if (status === 'failed')
+      return <ErrorState message={t('notifications.loadFailed')} onRetry={handleRetry} />;
+    return <Skeleton />;
+  }
+
+  const footerStatus = status === 'loaded' || isOffline ? 'none' : status;
+  return (
+    <View role="region" aria-label={t('notifications.title')} className="flex-1">
+      <LegendList
+        data={notifications}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <NotificationRow notification={item} />}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        maintainVisibleContentPosition={{ data: true, autoscrollToTopThreshold: TOP_THRESHOLD }}
+        style={{ flex: 1 }}
+        onEndReached={() => loadOlderNotifications(session)}
+        ListFooterComponent={<NextPageFooter status={footerStatus} onRetry={handleRetry} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { FORMER_MEMBER_NAME } from '@baton/core/models/member';
+import type { Notification, NotificationType } from '@baton/core/models/notification';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
+import { useMember } from '../../hooks/useMember';
+import { useNow } from '../../hooks/useNow';
+import { openConversation } from '../../lib/navigation';
+import { formatRelativeTime } from '../../utils/time';
+import { Avatar } from '../ui/Avatar';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+type NotificationKind = NotificationType | 'assignment';
+
+const KIND_ICONS: Record<NotificationKind, IconName> = {
+  new_conversation: 'add',
+  new_message: 'chatbubble',
+  mention: 'at',
+  assignment: 'person',
+};
+
+/** An assignment is stored as a `new_message` that has an actor. */
+function getNotificationKind({ type, actor_id }: Notification): NotificationKind {
+  return type === 'new_message' && actor_id !== null ? 'assignment' : type;
+}
+
+interface Props {
+  notification: Notification;
+}
+
+export function NotificationRow({ notification }: Props): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow(RELATIVE_TIME_INTERVAL_MS);
+  const actorName = useMember(notification.actor_id)?.display_name ?? FORMER_MEMBER_NAME;
+  const { conversation_id, message_id, visitor_label, preview, read: isRead } = notification;
+  const kind = getNotificationKind(notification);
+
+  return (
+    <Touchable
+      className={`flex-row items-start gap-3 border-b-hair border-hairline px-4 py-3 ${isRead ? 'bg-surface' : 'bg-accent-tint'}`}
+      onPress={() => openConversation(conversation_id, message_id)}
+    >
+      <View>
+        <Avatar name={visitor_label} size={52} />
+        <View className="absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full border-2 border-surface bg-accent-fill">
+          <Icon name={KIND_ICONS[kind]} size={13} color="on-accent" />
+        </View>
+      </View>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" numberOfLines={1} className="flex-1 text-left">
+            {visitor_label}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatRelativeTime(notification.created_at, now)}
+          </Text>
+          {!isRead && (
+            <View
+              role="img"
+              aria-label={t('notifications.unread')}
+              className="h-2.5 w-2.5 rounded-full bg-accent"
+            />
+          )}
+        </View>
+        <Text variant="preview" weight="medium" numberOfLines={2}>
+          {t(`notifications.kind.${kind}`, { actorName })}
+        </Text>
+        {preview !== null && (
+          <Text variant="preview" color="secondary" numberOfLines={2} className="text-left">
+            {preview}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

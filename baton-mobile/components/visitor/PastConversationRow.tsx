@@ -1,0 +1,31 @@
+import type { Conversation } from '@baton/core/models/conversation';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatDateTime } from '../../utils/visitor';
+import { StatusBadge } from '../conversation/StatusBadge';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  conversation: Conversation;
+  onPress: () => void;
+}
+
+export function PastConversationRow({ conversation, onPress }: Props): ReactElement {
+  return (
+    <Touchable
+      className="min-h-11 flex-row items-center gap-2 border-b-hair border-hairline py-2"
+      onPress={onPress}
+    >
+      <View className="flex-1 gap-0.5">
+        <Text numberOfLines={1}>{conversation.last_message_preview}</Text>
+        <Text variant="caption" color="secondary">
+          {formatDateTime(conversation.last_message_at)}
+        </Text>
+      </View>
+      <StatusBadge status={conversation.status} />
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,19 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { connectAdminApp } from '../../dev/stack/admin-app';
+import { stack } from './stack';
+import { StoreReader } from './store-reader';
+
+// Admin access to the stack's own project, where the functions and their triggers run.
+const adminApp = connectAdminApp(stack);
+export const auth = getAuth(adminApp);
+export const firestore = getFirestore(adminApp);
+
+export const {
+  readDocument,
+  readCollection,
+  readConversation,
+  readMessages,
+  readNotifications,
+  waitForMessage,
+} = new StoreReader(firestore);

@@ -1,8 +1,14 @@
 import { teamCommandSchema } from '@baton/core/commands/team';
 import type { BackendContext } from '../context';
 import { assistMember } from '../services/ai-assist.service';
+import { completeDeletion, requestDeletion } from '../services/deletion.service';
+import { inviteMember, resendInvitation } from '../services/invitation.service';
+import { joinWorkspaces } from '../services/join.service';
 import { applyMemberCommand } from '../services/member-command.service';
+import { removeMember, setRole } from '../services/member.service';
 import { searchConversations } from '../services/search.service';
+import { createTag, deleteTag, updateTag } from '../services/tag.service';
+import { updateWorkspace } from '../services/workspace.service';
 import { parseCommand, type AuthenticatedRequest } from './callable';
 
 export async function handleTeamCommand(
@@ -11,6 +17,8 @@ export async function handleTeamCommand(
 ): Promise<object | void> {
   const command = parseCommand(teamCommandSchema, data);
   switch (command.command) {
+    case 'join':
+      return joinWorkspaces(context, auth.uid);
     case 'sendMessage':
     case 'takeOver':
     case 'returnToAi':
@@ -24,5 +32,25 @@ export async function handleTeamCommand(
       return assistMember(context, auth.uid, command);
     case 'search':
       return searchConversations(context, auth.uid, command);
+    case 'inviteMember':
+      return inviteMember(context, auth.uid, command);
+    case 'resendInvitation':
+      return resendInvitation(context, auth.uid, command);
+    case 'setRole':
+      return setRole(context, auth.uid, command);
+    case 'removeMember':
+      return removeMember(context, auth.uid, command);
+    case 'requestDeletion':
+      return requestDeletion(context, auth.uid, command);
+    case 'completeDeletion':
+      return completeDeletion(context, auth.uid, command);
+    case 'createTag':
+      return createTag(context, auth.uid, command);
+    case 'updateTag':
+      return updateTag(context, auth.uid, command);
+    case 'deleteTag':
+      return deleteTag(context, auth.uid, command);
+    case 'updateWorkspace':
+      return updateWorkspace(context, auth.uid, command);
   }
 }

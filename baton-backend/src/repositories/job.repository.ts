@@ -10,6 +10,7 @@ const TRIGGER_TIMEOUT_MS = 15_000;
 export const JOBS_PATH = 'jobs';
 
 const workspaceTask = { workspace_id: z.string() };
+const memberTask = { ...workspaceTask, member_id: z.string() };
 
 const taskSchema = z.discriminatedUnion('type', [
   z.object({
@@ -32,6 +33,15 @@ const taskSchema = z.discriminatedUnion('type', [
     visitor_id: z.string(),
     ip_address: z.string(),
   }),
+  z.object({
+    type: z.literal('send_invitation'),
+    ...memberTask,
+    /** Null for a workspace's first admin. */
+    inviter_id: z.string().nullable(),
+  }),
+  z.object({ type: z.literal('release_member'), ...memberTask }),
+  z.object({ type: z.literal('erase_member'), ...memberTask }),
+  z.object({ type: z.literal('detach_tag'), ...workspaceTask, tag_id: z.string() }),
 ]);
 export type Task = z.infer<typeof taskSchema>;
 export type TaskOf<Type extends Task['type']> = Extract<Task, { type: Type }>;

@@ -1,9 +1,14 @@
 import { hasAccess, type Member } from '@baton/core/models/member';
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import { getCollection, getWorkspaceRef } from './references';
-import { readQuery } from './unit-of-work';
+import { getCollection, getCollectionGroup, getMemberRef, getWorkspaceRef } from './references';
+import { readQuery, type Writer } from './unit-of-work';
 
-function queryActiveMembers(db: Firestore, workspaceId: string): Query<Member> {
+export interface MemberKey {
+  workspace_id: string;
+  member_id: string;
+}
+
+export function queryActiveMembers(db: Firestore, workspaceId: string): Query<Member> {
   return getCollection(getWorkspaceRef(db, workspaceId), 'members').where('active', '==', true);
 }
 
@@ -19,4 +24,19 @@ export async function findMemberByUid(
 ): Promise<Member | null> {
   const members = await readQuery(queryActiveMembers(db, workspaceId).where('user_id', '==', uid));
   return members.find(hasAccess) ?? null;
+}
+
+/** The user's memberships and open invitations, in all workspaces. */
+export async function listActiveMembersByUid(db: Firestore, uid: string): Promise<Member[]> {
+  const members = await readQuery(getCollectionGroup(db, 'members').where('user_id', '==', uid));
+  return members.filter((member) => member.active);
+}
+
+/** Stages `member` together with the access record that the security rules read. */
+export function writeMembership(db: Firestore, writer: Writer, member: Member): void {
+  const { id, workspace_id, user_id, role } = member;
+  const accessRef = getCollection(db.doc(`users/${user_id}`), 'access').doc(workspace_id);
+  writer.set(getMemberRef(db, workspace_id, id), member);
+  if (hasAccess(member)) writer.set(accessRef, { workspace_id, member_id: id, role });
+  else writer.delete(accessRef);
 }

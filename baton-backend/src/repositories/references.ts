@@ -16,6 +16,7 @@ import type {
   DocumentReference,
   Firestore,
   FirestoreDataConverter,
+  Query,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
@@ -57,6 +58,14 @@ export function getCollection<Name extends CollectionName>(
   name: Name,
 ): CollectionReference<Models[Name]> {
   return parent.collection(name).withConverter(createConverter(schemas[name]));
+}
+
+/** Every collection named `name`, in all workspaces. */
+export function getCollectionGroup<Name extends CollectionName>(
+  db: Firestore,
+  name: Name,
+): Query<Models[Name]> {
+  return db.collectionGroup(name).withConverter(createConverter(schemas[name]));
 }
 
 export function getWorkspaceRef(

@@ -1,0 +1,34 @@
+import { getNextUpdateTime } from '@baton/core/conversation/state';
+import type { Conversation } from '@baton/core/models/conversation';
+import type { DocumentSnapshot, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { requireData, runOptimistically, writeIfUnchanged, type Writer } from './unit-of-work';
+
+export const BULK_PAGE_SIZE = 100;
+
+/** Commits one batch per page of `query`. A page is read and staged again after a conflict. */
+export async function updateInPages<Model>(
+  query: Query<Model>,
+  stagePage: (writer: Writer, snapshots: QueryDocumentSnapshot<Model>[]) => Promise<void> | void,
+): Promise<void> {
+  let cursor: QueryDocumentSnapshot<Model> | undefined;
+  do {
+    const pageQuery = (cursor ? query.startAfter(cursor) : query).limit(BULK_PAGE_SIZE);
+    cursor = await runOptimistically(query.firestore, async ({ writer }) => {
+      const { docs } = await pageQuery.get();
+      await stagePage(writer, docs);
+      // Undefined on the last page, which is not full.
+      return docs[BULK_PAGE_SIZE - 1];
+    });
+  } while (cursor);
+}
+
+/** Stages a change that appends no message, which preserves the inbox order and unread state. */
+export function patchConversation(
+  writer: Writer,
+  snapshot: DocumentSnapshot<Conversation>,
+  fields: Partial<Conversation>,
+  now: number,
+): void {
+  const updated_at = getNextUpdateTime(requireData(snapshot), now);
+  writeIfUnchanged(writer, snapshot, { ...fields, updated_at });
+}

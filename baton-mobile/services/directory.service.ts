@@ -4,7 +4,7 @@ import { workspaceSchema, type Workspace } from '@baton/core/models/workspace';
 import { getWorkspaceCollectionPath, WORKSPACES_PATH } from '@baton/core/paths';
 import { collection, doc, limit, query, type Query } from 'firebase/firestore';
 import { getDependencies } from '../lib/dependencies';
-import { listenToDocument, listenToQuery } from '../lib/firestore';
+import { fetchQuery, listenToDocument, listenToQuery } from '../lib/firestore';
 import type { Observer, Unsubscribe } from '../types/subscription';
 
 const MAX_DIRECTORY_ENTRIES = 500;
@@ -24,6 +24,10 @@ export function listenToWorkspace(
 
 export function listenToMembers(workspaceId: string, observer: Observer<Member[]>): Unsubscribe {
   return listenToQuery(createDirectoryQuery(workspaceId, 'members'), memberSchema, observer);
+}
+
+export function fetchTags(workspaceId: string): Promise<Tag[]> {
+  return fetchQuery(createDirectoryQuery(workspaceId, 'tags'), tagSchema);
 }
 
 export function listenToTags(workspaceId: string, observer: Observer<Tag[]>): Unsubscribe {

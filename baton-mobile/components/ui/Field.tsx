@@ -24,6 +24,8 @@ const SheetTextInput = (
 
 export interface FieldProps extends InputProps {
   label: string;
+  /** Secondary text at the end of the label row, such as a character count. */
+  labelDetail?: string;
   isLabelHidden?: boolean;
   icon?: IconName;
   error?: string;
@@ -39,6 +41,7 @@ function getBorderClass(hasError: boolean, isFocused: boolean): string {
 
 export function Field({
   label,
+  labelDetail,
   isLabelHidden,
   icon,
   error,
@@ -59,9 +62,16 @@ export function Field({
   return (
     <View className={`gap-1.5 ${className}`}>
       {!isLabelHidden && (
-        <Text aria-hidden variant="preview" weight="medium">
-          {label}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text aria-hidden variant="preview" weight="medium" className="flex-1">
+            {label}
+          </Text>
+          {labelDetail ? (
+            <Text variant="caption" color="secondary">
+              {labelDetail}
+            </Text>
+          ) : null}
+        </View>
       )}
       <View
         className={`min-h-[50px] flex-row items-center rounded-xl border bg-field pl-3.5 ${getBorderClass(hasError, isFocused)}`}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast } from '../../lib/toast';
+import { useConnectionStore } from '../../store/connection.store';
+import { useSettingsStore } from '../../store/settings.store';
+import { saveNotificationPrefs } from '../../sync/settings.sync';
+import { SettingsCard } from '../ui/SettingsCard';
+import { SettingsRow } from '../ui/SettingsRow';
+import { Spinner } from '../ui/Spinner';
+import { Switch } from '../ui/Switch';
+
+const PREF_ROWS = [
+  { name: 'new_conversations', icon: 'chatbubbles-outline' },
+  { name: 'assigned_messages', icon: 'person-outline' },
+  { name: 'mentions', icon: 'at-outline' },
+] as const;
+
+export function NotificationPrefsCard(): ReactElement {
+  const { t } = useTranslation();
+  const prefs = useSettingsStore((state) => state.notificationPrefs);
+  const isLive = useConnectionStore((state) => state.status === 'live');
+
+  return (
+    <SettingsCard title={t('settings.push.title')}>
+      {PREF_ROWS.map(({ name, icon }) => {
+        const label = t(`settings.push.${name}`);
+        const control = prefs && (
+          <Switch
+            label={label}
+            value={prefs[name]}
+            disabled={!isLive}
+            onChange={(isEnabled) =>
+              void saveNotificationPrefs({ ...prefs, [name]: isEnabled }).catch(showErrorToast)
+            }
+          />
+        );
+        return (
+          <SettingsRow key={name} icon={icon} label={label} trailing={control ?? <Spinner />} />
+        );
+      })}
+    </SettingsCard>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMember } from '../../hooks/useMember';
+import { useSession } from '../../hooks/useSession';
+import { showErrorToast } from '../../lib/toast';
+import { useConnectionStore } from '../../store/connection.store';
+import { setAvailability } from '../../sync/settings.sync';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { SettingsCard } from '../ui/SettingsCard';
+import { SettingsRow } from '../ui/SettingsRow';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const member = useMember(useSession().memberId);
+  const isLive = useConnectionStore((state) => state.status === 'live');
+  if (!member) return <Skeleton rowCount={2} />;
+
+  return (
+    <SettingsCard footer={t('settings.availabilityHint')}>
+      <Touchable
+        aria-label={t('settings.editProfile', { name: member.display_name })}
+        className="flex-row items-center gap-4 border-b-hair border-hairline p-4"
+        onPress={() => router.navigate('/profile')}
+      >
+        <Avatar
+          name={member.display_name}
+          imageUrl={member.avatar_url}
+          size={60}
+          presence={member.availability}
+        />
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={2}>
+            {member.display_name}
+          </Text>
+          <Text variant="preview" color="secondary" numberOfLines={1}>
+            {member.email}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      </Touchable>
+      <SettingsRow
+        icon="radio-button-on-outline"
+        label={t('settings.availability')}
+        trailing={
+          <SegmentedControl
+            label={t('settings.availability')}
+            options={[
+              { value: 'online', label: t('common.online'), color: 'success' },
+              { value: 'away', label: t('common.away'), color: 'note' },
+            ]}
+            value={member.availability}
+            disabled={!isLive}
+            onChange={(availability) => void setAvailability(availability).catch(showErrorToast)}
+          />
+        }
+      />
+    </SettingsCard>
+  );
+}

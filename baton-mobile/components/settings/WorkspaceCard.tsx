@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsAdmin } from '../../hooks/useSession';
+import { useSessionStore } from '../../store/session.store';
+import { SettingsCard } from '../ui/SettingsCard';
+import { SettingsRow } from '../ui/SettingsRow';
+
+export function WorkspaceCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
+  const canSwitch = useSessionStore((state) => (state.memberships?.length ?? 0) > 1);
+  if (!isAdmin && !canSwitch) return null;
+
+  return (
+    <SettingsCard title={t('settings.workspace')}>
+      {isAdmin && (
+        <>
+          <SettingsRow
+            icon="people-outline"
+            label={t('team.title')}
+            onPress={() => router.navigate('/admin/team')}
+          />
+          <SettingsRow
+            icon="pricetags-outline"
+            label={t('tags.title')}
+            onPress={() => router.navigate('/admin/tags')}
+          />
+          <SettingsRow
+            icon="options-outline"
+            label={t('workspace.title')}
+            onPress={() => router.navigate('/admin/workspace')}
+          />
+        </>
+      )}
+      {canSwitch && (
+        <SettingsRow
+          icon="swap-horizontal-outline"
+          label={t('settings.switchWorkspace')}
+          onPress={() => router.navigate('/workspaces')}
+        />
+      )}
+    </SettingsCard>
+  );
+}

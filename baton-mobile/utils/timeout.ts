@@ -1,0 +1,13 @@
+/** Settles like `promise`, or rejects if it is still pending after `timeoutMs`. */
+export function rejectAfterTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Timed out after ${timeoutMs} ms.`)),
+      timeoutMs,
+    );
+    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}

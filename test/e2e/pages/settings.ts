@@ -1,0 +1,43 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** Settings and the two forms that it opens: Profile and Workspace Settings. */
+export class SettingsPage {
+  readonly page: Page;
+  readonly profileCard: Locator;
+  readonly permissionWarning: Locator;
+  readonly saveButton: Locator;
+
+  constructor(page: Page) {
+    this.page = page;
+    this.profileCard = page.getByRole('button', { name: /^Edit profile/ });
+    this.permissionWarning = page.getByText('Notifications are off in system settings');
+    this.saveButton = this.getButton('Save');
+  }
+
+  getButton(name: string): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getField(name: string): Locator {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  getOption(name: string): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  getSwitch(name: string): Locator {
+    return this.page.getByRole('switch', { name, exact: true });
+  }
+
+  async pickPhoto(buffer: Buffer): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.getButton('Add photo').click();
+    await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  }
+
+  async requestDeletion(): Promise<void> {
+    await this.getButton('Request data deletion').click();
+    await this.getButton('Request deletion').click();
+  }
+}

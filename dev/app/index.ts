@@ -5,6 +5,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { getFirebaseOptions, getOrigin, getStack } from '../stack/stack';
+import { LocalPushChannel } from './push-channel';
 
 /** The machine that served this bundle also runs the emulators. */
 function getDevServerHost(): string {
@@ -29,6 +30,6 @@ startApp({
     tokenEndpoint: `${getOrigin(stack, 'google')}/token`,
     clientId: 'baton-dev',
   },
-  pushChannel: null,
+  pushChannel: new LocalPushChannel(auth, db),
   widgetScriptUrl: `${getOrigin(stack, 'shop')}/widget/widget.js`,
 });

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui/Icon';
+import { MAX_EXACT_COUNT } from '../../constants/inbox';
 import { FONT_FAMILIES } from '../../constants/theme';
 import { useThemeColors } from '../../hooks/useThemeColors';
+import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
 
 const TAB_BAR_HEIGHT = 56;
-const MAX_BADGE_COUNT = 99;
 
 interface TabIconProps {
   name: 'chatbubbles' | 'notifications' | 'settings';
@@ -26,8 +27,8 @@ export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const unreadCount = 0;
-  const badgeLabel = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : `${unreadCount}`;
+  const unreadCount = useUnreadNotificationCount();
+  const badgeLabel = unreadCount > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : `${unreadCount}`;
 
   return (
     <Tabs

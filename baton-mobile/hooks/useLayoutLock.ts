@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 // Spans the handover from a press to a drag, and the interval between two scroll events.
 const UNLOCK_DELAY_MS = 300;
@@ -13,10 +13,19 @@ export interface LayoutLockControls {
 }
 
 /** Tracks whether the user is touching or scrolling a list, when its rows must not move. */
-export function useLayoutLock(): [isLocked: boolean, controls: LayoutLockControls] {
+export function useLayoutLock(listKey: string): [isLocked: boolean, controls: LayoutLockControls] {
   const [isLocked, setIsLocked] = useState(false);
   const interactions = useRef(new Set<Interaction>());
   const unlockTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  // A list that is replaced during an interaction never reports its end.
+  useEffect(() => {
+    const activeInteractions = interactions.current;
+    return () => {
+      activeInteractions.clear();
+      setIsLocked(false);
+    };
+  }, [listKey]);
 
   function extendLock(): void {
     clearTimeout(unlockTimer.current);

@@ -13,6 +13,7 @@ export class LinkProxy {
   /** The backend responses in progress. Data for any other response is discarded. */
   readonly #openResponses = new Set<ServerResponse>();
   readonly #heldTransfers: (() => void)[] = [];
+  readonly #firestoreChunks: Buffer[] = [];
   #state: 'open' | 'cut' | 'stalled' = 'open';
 
   async listen(): Promise<void> {
@@ -52,6 +53,11 @@ export class LinkProxy {
     this.#heldTransfers.splice(0).forEach((transfer) => transfer());
   }
 
+  /** The number of documents that Firestore has sent over this link. */
+  countDocumentReads(): number {
+    return Buffer.concat(this.#firestoreChunks).toString().split('"documentChange"').length - 1;
+  }
+
   #forwardRequest(incoming: IncomingMessage, response: ServerResponse): void {
     const url = new URL(incoming.url ?? '/', 'http://invalid');
     const port = Number(url.port);
@@ -72,7 +78,10 @@ export class LinkProxy {
     });
     upstream.on('response', (upstreamResponse) => {
       relay(() => response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers));
-      upstreamResponse.on('data', (chunk: Buffer) => relay(() => response.write(chunk)));
+      upstreamResponse.on('data', (chunk: Buffer) => {
+        if (port === stack.ports.firestore) this.#firestoreChunks.push(chunk);
+        relay(() => response.write(chunk));
+      });
       upstreamResponse.on('end', () => relay(() => response.end()));
     });
     upstream.on('error', () => relay(() => response.destroy()));

@@ -70,7 +70,7 @@ export function ConversationList({
         ListFooterComponent={
           <NextPageFooter
             status={isOffline ? 'none' : list.nextPageStatus}
-            onRetry={handleLoadNextPage}
+            onLoad={handleLoadNextPage}
           />
         }
       />

@@ -8,7 +8,7 @@ import { QuickActionsSheet } from './QuickActionsSheet';
 
 export function InboxContent(): ReactElement {
   const filterName = useInboxStore(selectFilterName);
-  const [isLayoutLocked, layoutLock] = useLayoutLock();
+  const [isLayoutLocked, layoutLock] = useLayoutLock(filterName);
   const [actionTarget, setActionTarget] = useState<Conversation | null>(null);
 
   return (

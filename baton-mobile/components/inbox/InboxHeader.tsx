@@ -8,6 +8,7 @@ import { selectActiveMembership, useSessionStore } from '../../store/session.sto
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
+import { AvailabilityToggle } from './AvailabilityToggle';
 
 function RefreshButton(): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export function InboxHeader({ children }: PropsWithChildren): ReactElement {
     <>
       {/* Browsers have no pull-to-refresh control. */}
       {Platform.OS === 'web' && <RefreshButton />}
+      <AvailabilityToggle />
     </>
   );
   return (

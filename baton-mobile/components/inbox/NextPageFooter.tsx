@@ -8,23 +8,28 @@ import { Text } from '../ui/Text';
 
 interface Props {
   status: InboxListState['nextPageStatus'];
-  onRetry: () => void;
+  onLoad: () => void;
 }
 
-export function NextPageFooter({ status, onRetry }: Props): ReactElement | null {
+export function NextPageFooter({ status, onLoad }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (status === 'none') return null;
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-center gap-2 px-4">
-      {status === 'failed' ? (
-        <>
-          <Text variant="preview" color="secondary">
-            {t('inbox.nextPageError')}
-          </Text>
-          <Button variant="text" size="compact" label={t('common.retry')} onPress={onRetry} />
-        </>
-      ) : (
+      {status === 'failed' && (
+        <Text variant="preview" color="secondary">
+          {t('inbox.nextPageError')}
+        </Text>
+      )}
+      {status === 'loading' ? (
         <Spinner />
+      ) : (
+        <Button
+          variant="text"
+          size="compact"
+          label={status === 'failed' ? t('common.retry') : t('inbox.loadMore')}
+          onPress={onLoad}
+        />
       )}
     </View>
   );

@@ -59,7 +59,7 @@ export function SearchResults({ query }: Props): ReactElement {
           keyboardShouldPersistTaps="handled"
           onEndReached={search.loadNextPage}
           ListFooterComponent={
-            <NextPageFooter status={search.nextPageStatus} onRetry={search.loadNextPage} />
+            <NextPageFooter status={search.nextPageStatus} onLoad={search.loadNextPage} />
           }
         />
       )}

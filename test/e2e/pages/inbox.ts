@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const TAB_NAMES = ['New', 'Unassigned', 'Mine', 'Active', 'All', 'Resolved'] as const;
 type TabName = (typeof TAB_NAMES)[number];
@@ -6,6 +6,7 @@ type TabName = (typeof TAB_NAMES)[number];
 export class InboxPage {
   readonly page: Page;
   readonly heading: Locator;
+  readonly availabilityToggle: Locator;
   readonly list: Locator;
   readonly rows: Locator;
   readonly emptyState: Locator;
@@ -17,8 +18,9 @@ export class InboxPage {
   constructor(page: Page) {
     this.page = page;
     this.heading = page.getByRole('heading', { name: 'Inbox' });
+    this.availabilityToggle = page.getByRole('button', { name: /Switch to (away|online)$/ });
     this.list = page.getByRole('region', { name: /^(Conversations|Search results)$/ });
-    this.rows = this.list.getByRole('button');
+    this.rows = this.list.getByRole('button').filter({ hasNotText: /^Load more$/ });
     this.emptyState = page.getByText(
       'No conversations here yet. New website chats will appear live.',
     );
@@ -40,6 +42,30 @@ export class InboxPage {
 
   getUnreadDot(visitorName: string): Locator {
     return this.getRow(visitorName).getByRole('img', { name: 'Unread' });
+  }
+
+  /** The rendered visitor names from top to bottom. The list recycles its DOM nodes. */
+  getVisitorNames(): Promise<string[]> {
+    return this.rows.evaluateAll((rows) =>
+      rows
+        .map((row) => ({ row: row as HTMLElement, top: row.getBoundingClientRect().top }))
+        .sort((first, second) => first.top - second.top)
+        // The first line holds the avatar's initials.
+        .map(({ row }) => row.innerText.split('\n')[1] ?? ''),
+    );
+  }
+
+  /** Scrolls down to a row, and returns the visitor names on the way in their order. */
+  async scrollToRow(visitorName: string): Promise<string[]> {
+    const names = new Set(await this.getVisitorNames());
+    await this.list.hover();
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 400);
+      for (const name of await this.getVisitorNames()) names.add(name);
+      expect(names).toContain(visitorName);
+      await expect(this.getRow(visitorName)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50], timeout: 30_000 });
+    return [...names];
   }
 
   async selectTab(name: TabName): Promise<void> {

@@ -1,0 +1,90 @@
+import { writeConversations } from '../support/bulk-conversations';
+import { startTouch } from '../support/device';
+import { expect } from '../support/fixtures';
+import { test } from '../support/link-fixtures';
+import { readConversation } from '../support/store';
+import { InboxPage } from './pages/inbox';
+
+test.use({ workspaceSettings: { default_mode: 'human' } });
+
+test('opens the inbox of a large workspace with at most 150 document reads', async ({
+  workspace,
+  openApp,
+  link,
+}) => {
+  await writeConversations(workspace.id, 200);
+
+  const inbox = new InboxPage(await openApp(workspace.operator, { proxy: link.proxy }));
+
+  await expect(inbox.getUnreadDot('Guest 1')).toBeVisible();
+  await expect(inbox.getTab('Unassigned')).toHaveAccessibleName('Unassigned 20+');
+  expect(link.countDocumentReads()).toBeGreaterThan(20);
+  expect(link.countDocumentReads()).toBeLessThanOrEqual(150);
+});
+
+test('pages without repeats or gaps when the oldest visitor writes', async ({
+  workspace,
+  openApp,
+}) => {
+  const { id, visitor } = await workspace.createConversation({ name: 'Mara Olsen' });
+  const { created_at } = await readConversation(workspace.id, id);
+  const conversations = await writeConversations(workspace.id, 79, created_at);
+  const inbox = new InboxPage(await openApp(workspace.operator));
+  await expect(inbox.getRow('Guest 1')).toBeVisible();
+  const namesBeforeMessage = await inbox.scrollToRow('Guest 20');
+
+  await visitor.send('Any news?');
+
+  const names = new Set([...namesBeforeMessage, ...(await inbox.scrollToRow('Guest 79'))]);
+  expect([...names]).toEqual(conversations.map(({ visitor_label }) => visitor_label));
+  await inbox.page.mouse.wheel(0, -10_000);
+  await expect(inbox.getRow('Mara Olsen')).toBeInViewport();
+});
+
+test('removes a resolved chat from a later page', async ({ workspace, openApp }) => {
+  const conversations = await writeConversations(workspace.id, 25);
+  const inbox = new InboxPage(await openApp(workspace.operator));
+  await inbox.scrollToRow('Guest 25');
+
+  await workspace.admin.run('setStatus', {
+    conversation_id: conversations[24]!.id,
+    status: 'resolved',
+  });
+
+  await expect(inbox.getRow('Guest 25')).toBeHidden();
+  await expect(inbox.getRow('Guest 24')).toBeInViewport();
+});
+
+test('stays scrolled when the visible rows move to the top', async ({ workspace, openApp }) => {
+  const conversations = await writeConversations(workspace.id, 40);
+  const inbox = new InboxPage(await openApp(workspace.operator));
+  await inbox.scrollToRow('Guest 15');
+  await inbox.getRow('Guest 15').evaluate((row) => row.scrollIntoView());
+
+  for (const { id } of conversations.slice(14, 16)) {
+    await workspace.admin.run('sendMessage', {
+      conversation_id: id,
+      kind: 'note',
+      body: 'Checked',
+    });
+  }
+
+  await expect(inbox.getRow('Guest 16')).not.toBeInViewport();
+  await expect(inbox.getRow('Guest 17')).toBeInViewport();
+});
+
+test('inserts a new chat only after the finger has lifted', async ({ workspace, openApp }) => {
+  await writeConversations(workspace.id, 8);
+  const inbox = new InboxPage(await openApp(workspace.operator));
+  const touch = await startTouch(inbox.getRow('Guest 3'));
+  await touch.moveBy(-20);
+  const rowBox = await inbox.getRow('Guest 3').boundingBox();
+
+  await workspace.createConversation({ name: 'Mara Olsen' });
+
+  await expect(inbox.getTab('New')).toHaveAccessibleName('New 9');
+  await expect(inbox.getRow('Mara Olsen')).toBeHidden();
+  expect(await inbox.getRow('Guest 3').boundingBox()).toEqual(rowBox);
+  await touch.release();
+  await expect(inbox.getRow('Mara Olsen')).toBeInViewport({ ratio: 0.9 });
+});

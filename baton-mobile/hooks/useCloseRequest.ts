@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Unsubscribe } from '../types/subscription';
 
-function listenToBackButton(onPress: () => void): Unsubscribe {
+export function listenToBackButton(onPress: () => void): Unsubscribe {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     onPress();
     return true;

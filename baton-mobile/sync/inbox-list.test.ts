@@ -2,7 +2,7 @@ import { getInboxFilter } from '@baton/core/conversation/inbox-filters';
 import { array, assert, asyncProperty, constantFrom, nat, oneof, record } from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { InboxListState } from '../store/inbox.store';
-import { FakeConversationServer } from '../test/fake-conversation-server';
+import { FakeConversationServer } from '../test/support/fake-conversation-server';
 import { ChangeFeed } from './change-feed';
 import { InboxList } from './inbox-list';
 

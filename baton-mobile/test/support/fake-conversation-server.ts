@@ -5,9 +5,9 @@ import {
 } from '@baton/core/conversation/inbox-filters';
 import type { Conversation } from '@baton/core/models/conversation';
 import { buildConversation } from '@baton/core/test/conversation-builder';
-import type { ChangeSource, PageSource } from '../services/inbox.service';
-import type { Observer, Unsubscribe } from '../types/subscription';
-import { createEmitter } from '../utils/emitter';
+import type { ChangeSource, PageSource } from '../../services/inbox.service';
+import type { Observer, Unsubscribe } from '../../types/subscription';
+import { createEmitter } from '../../utils/emitter';
 
 const WRITE_INTERVAL_MS = 60_000;
 

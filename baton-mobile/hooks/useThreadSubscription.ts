@@ -1,20 +1,12 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { listenToForegroundState } from '../services/device.service';
+import { useEffect } from 'react';
 import { useConnectionStore } from '../store/connection.store';
 import { useThreadStore } from '../store/thread.store';
 import { jumpToMessage } from '../sync/message.sync';
 import { publishPresence } from '../sync/presence.sync';
 import { markRead } from '../sync/read-marker.sync';
 import { openThread } from '../sync/thread.sync';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useSession } from './useSession';
-
-function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(() => listenToForegroundState(setIsForeground), []);
-  return isFocused && isForeground;
-}
 
 /**
  * Syncs a conversation's thread while the screen is mounted. While the screen is also visible, it

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { useMember } from '../../hooks/useMember';
-import { copyMessage, openMessageLink } from '../../lib/message-actions';
+import { copyMessage } from '../../lib/clipboard';
+import { openLink } from '../../lib/links';
 import { splitMessageBody } from '../../utils/message-segments';
 import { formatClockTime } from '../../utils/message-time';
 import type { BubbleRow, Delivery } from '../../utils/thread-rows';
@@ -51,7 +52,7 @@ export function MessageBubble({ row }: Props): ReactElement {
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === COPY_ACTION) void copyMessage(body);
-    else openMessageLink(nativeEvent.actionName);
+    else openLink(nativeEvent.actionName);
   }
 
   return (

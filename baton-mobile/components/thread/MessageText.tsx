@@ -1,6 +1,7 @@
 import { getTextDirection } from '@baton/core/text/direction';
 import type { ReactElement, ReactNode } from 'react';
-import { copyMessage, openMessageLink } from '../../lib/message-actions';
+import { copyMessage } from '../../lib/clipboard';
+import { openLink } from '../../lib/links';
 import type { MessageSegment } from '../../utils/message-segments';
 import type { BubbleVariant } from '../../utils/thread-rows';
 import { Text } from '../ui/Text';
@@ -33,7 +34,7 @@ export function MessageText({ variant, body, segments }: Props): ReactElement {
             role="link"
             color={linkColor}
             className="underline"
-            onPress={() => openMessageLink(segment.href)}
+            onPress={() => openLink(segment.href)}
             onLongPress={() => void copyMessage(body)}
           >
             {segment.text}

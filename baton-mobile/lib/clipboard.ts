@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Linking } from 'react-native';
 import { i18n } from './i18n';
 import { showToast } from './toast';
 
@@ -7,8 +6,4 @@ export async function copyMessage(body: string): Promise<void> {
   const isCopied = await setStringAsync(body);
   if (isCopied) showToast(i18n.t('thread.copied'));
   else showToast(i18n.t('thread.copyFailed'), 'error');
-}
-
-export function openMessageLink(href: string): void {
-  Linking.openURL(href).catch(() => showToast(i18n.t('thread.linkFailed'), 'error'));
 }

@@ -97,3 +97,9 @@ export function createMemberRunner(
   const { user_id, email } = getMember(team, firstName);
   return createInProcessTeamRunner(context, { uid: user_id, email }, team.workspace.id);
 }
+
+export function getTagId({ workspace, tagIdByName }: SeedTeam, name: TagName): string {
+  const tagId = tagIdByName[name];
+  if (!tagId) throw new Error(`${workspace.name} has no tag named ${name}.`);
+  return tagId;
+}

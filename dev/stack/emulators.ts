@@ -71,6 +71,14 @@ export async function startEmulators(stack: Stack, signal?: AbortSignal): Promis
   return { close };
 }
 
+/** Runs `action` while the emulator drops Firestore events. Re-enabling restarts the workers. */
+export async function runWithoutTriggers(stack: Stack, action: () => Promise<void>): Promise<void> {
+  const hubUrl = `http://${LOOPBACK_ADDRESS}:${stack.ports.hub}/functions`;
+  await fetch(`${hubUrl}/disableBackgroundTriggers`, { method: 'PUT' });
+  await action();
+  await fetch(`${hubUrl}/enableBackgroundTriggers`, { method: 'PUT' });
+}
+
 function createFirebaseConfig({ bindAddress, ports }: Stack): object {
   return {
     firestore: { rules: resolveFromRoot('baton-backend/firestore.rules') },

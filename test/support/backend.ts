@@ -15,7 +15,7 @@ import { connectAdminApp } from '../../dev/stack/admin-app';
 import { createUniqueEmail } from './accounts';
 import { createProjectId } from './project-ids';
 import { stack } from './stack';
-import { StoreReader } from './store-reader';
+import { StoreReader } from '../../dev/client/store-reader';
 import {
   addDefaultMembers,
   startConversation,

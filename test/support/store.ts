@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { connectAdminApp } from '../../dev/stack/admin-app';
 import { stack } from './stack';
-import { StoreReader } from './store-reader';
+import { StoreReader } from '../../dev/client/store-reader';
 
 // Admin access to the stack's own project, where the functions and their triggers run.
 const adminApp = connectAdminApp(stack);

@@ -10,7 +10,7 @@ import {
 import { decodeTimestamps } from '@baton/core/timestamps';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { waitUntil } from '../../dev/client/wait';
+import { waitUntil } from './wait';
 
 /** Reads stored documents and parses them with core's schemas. Its methods can be destructured. */
 export class StoreReader {

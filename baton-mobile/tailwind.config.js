@@ -1,5 +1,4 @@
 const path = require('node:path');
-const { hairlineWidth } = require('nativewind/theme');
 const { FONT_FAMILIES, SCRIM_COLOR, THEME_COLORS } = require('./constants/theme');
 
 const roleColors = Object.keys(THEME_COLORS.light).map((role) => [role, `var(--${role})`]);
@@ -26,7 +25,7 @@ module.exports = {
       tab: ['11px', '14px'],
     },
     extend: {
-      borderWidth: { hair: hairlineWidth() },
+      borderWidth: { hair: '0.5px' },
     },
   },
 };

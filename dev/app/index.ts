@@ -31,5 +31,5 @@ startApp({
     clientId: 'baton-dev',
   },
   pushChannel: new LocalPushChannel(auth, db),
-  widgetScriptUrl: `${getOrigin(stack, 'shop')}/widget/widget.js`,
+  widgetScriptUrl: `${getOrigin(stack, 'shop')}/baton/widget.js`,
 });

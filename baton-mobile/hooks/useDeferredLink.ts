@@ -2,9 +2,9 @@ import { addEventListener, getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useSessionStore } from '../store/session.store';
-import { parseConversationLink } from '../utils/conversation-link';
+import { parseGuardedLink } from '../utils/guarded-link';
 
-/** Keeps a conversation link that the session guard rejects, and opens it after sign-in. */
+/** Keeps a link that the session guard rejects, and opens it after sign-in. */
 export function useDeferredLink(): void {
   const hasSession = useSessionStore((state) => state.session !== null);
   // Read during the first render, because on web the guard's redirect replaces the URL.
@@ -14,7 +14,7 @@ export function useDeferredLink(): void {
   useEffect(() => {
     function deferLink(url: string | null): void {
       if (useSessionStore.getState().session) return;
-      deferredPath.current = parseConversationLink(url) ?? deferredPath.current;
+      deferredPath.current = parseGuardedLink(url) ?? deferredPath.current;
     }
     deferLink(initialUrl);
     const subscription = addEventListener('url', ({ url }) => deferLink(url));
@@ -23,7 +23,7 @@ export function useDeferredLink(): void {
 
   useEffect(() => {
     if (!hasSession || !deferredPath.current) return;
-    router.push(deferredPath.current);
+    router.navigate(deferredPath.current);
     deferredPath.current = null;
   }, [hasSession]);
 }

@@ -1,10 +1,18 @@
 import type { TeamCommand, TeamCommandName, TeamResponse } from '@baton/core/commands/team';
 import { isRefusal, parseRefusal } from '@baton/core/errors';
-import { httpsCallable, type HttpsCallableOptions } from 'firebase/functions';
+import { httpsCallable } from 'firebase/functions';
 import { getDependencies } from '../lib/dependencies';
 import { recordServerTime } from '../lib/server-clock';
 import { createEmitter } from '../utils/emitter';
 import { revalidateAuthUser } from './auth.service';
+
+export interface CallOptions {
+  /** Milliseconds. */
+  timeout: number;
+}
+
+// Exceeds the server's 30 s AI timeout. The SDK's default would keep a spinner up for 70 s.
+const DEFAULT_CALL_OPTIONS: CallOptions = { timeout: 35_000 };
 
 const callFailures = createEmitter();
 
@@ -14,7 +22,7 @@ export const subscribeToCallFailures = callFailures.subscribe;
 /** Calls the `team` function. Rejects with a `RefusalError` if the server refuses the command. */
 export async function callTeam<Name extends TeamCommandName>(
   command: TeamCommand<Name>,
-  options?: HttpsCallableOptions,
+  options: CallOptions = DEFAULT_CALL_OPTIONS,
 ): Promise<TeamResponse<Name>> {
   const team = httpsCallable<TeamCommand<Name>, TeamResponse<Name>>(
     getDependencies().functions,

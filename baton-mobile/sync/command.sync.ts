@@ -2,7 +2,7 @@ import type { TeamCommand, TeamCommandName, TeamResponse } from '@baton/core/com
 import { isRefusal } from '@baton/core/errors';
 import { createClientId } from '../lib/client-id';
 import { SessionEndedError } from '../lib/errors';
-import { callTeam } from '../services/command.service';
+import { callTeam, type CallOptions } from '../services/command.service';
 import { getSession, isCurrentSession } from '../store/session.store';
 import { handleAccessRemoved } from './session.sync';
 
@@ -20,6 +20,7 @@ export type CommandFields<Name extends WorkspaceCommandName> = Omit<
 export async function runCommand<Name extends WorkspaceCommandName>(
   name: Name,
   fields: CommandFields<Name>,
+  options?: CallOptions,
 ): Promise<TeamResponse<Name>> {
   const session = getSession();
   const command: object = {
@@ -29,7 +30,7 @@ export async function runCommand<Name extends WorkspaceCommandName>(
     client_id: fields.client_id ?? createClientId(),
   };
   try {
-    const response = await callTeam(command as TeamCommand<Name>);
+    const response = await callTeam(command as TeamCommand<Name>, options);
     if (isCurrentSession(session)) return response;
   } catch (error: unknown) {
     if (isCurrentSession(session)) {

@@ -19,8 +19,8 @@ import {
 import type { AuthUser, Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
 import { combineUnsubscribes } from '../utils/subscriptions';
+import { rejectAfterTimeout } from '../utils/timeout';
 
-const JOIN_OPTIONS = { timeout: 30_000 };
 const PUSH_UNREGISTER_TIMEOUT_MS = 3000;
 const SESSION_ENTRY = 'session';
 
@@ -61,12 +61,12 @@ export function switchWorkspace(workspaceId: string): boolean {
 }
 
 async function unregisterPush(): Promise<void> {
-  const unregistration = getDependencies().pushChannel?.unregister().catch(console.warn);
-  if (useConnectionStore.getState().status === 'offline') return;
-  await Promise.race([
-    unregistration,
-    new Promise((resolve) => setTimeout(resolve, PUSH_UNREGISTER_TIMEOUT_MS)),
-  ]);
+  const { pushChannel } = getDependencies();
+  if (!pushChannel) return;
+  const result = rejectAfterTimeout(pushChannel.unregister(), PUSH_UNREGISTER_TIMEOUT_MS).catch(
+    console.warn,
+  );
+  if (useConnectionStore.getState().status !== 'offline') await result;
 }
 
 export async function signOut(): Promise<void> {
@@ -111,7 +111,7 @@ export async function refreshMemberships(): Promise<void> {
   const { user, joinStatus } = getState();
   if (!user || joinStatus === 'pending') return;
   setState({ joinStatus: 'pending' });
-  const response = await callTeam<'join'>({ command: 'join' }, JOIN_OPTIONS).catch(() => null);
+  const response = await callTeam<'join'>({ command: 'join' }).catch(() => null);
   if (getState().user !== user) return;
   setState({ joinStatus: response ? 'idle' : 'failed' });
   if (response) applyJoinResult(response.memberships);

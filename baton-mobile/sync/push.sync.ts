@@ -1,4 +1,3 @@
-import type { PushPayload } from '@baton/core/models/notification';
 import { getDependencies } from '../lib/dependencies';
 import { getDeviceId } from '../lib/device-id';
 import { usePushStore } from '../store/push.store';
@@ -26,7 +25,7 @@ export function muteConversationPushes(conversationId: string): Unsubscribe {
 function listenToPushes(pushChannel: PushChannel): Unsubscribe {
   // Delivery is at least once.
   const receivedIds = new Set<string>();
-  return pushChannel.onReceive((push: PushPayload) => {
+  return pushChannel.onReceive((push) => {
     if (receivedIds.has(push.id)) return;
     receivedIds.add(push.id);
     if (push.conversation_id !== getState().mutedConversationId) setState({ visiblePush: push });

@@ -2,6 +2,7 @@ import type { Conversation } from '@baton/core/models/conversation';
 import { FORMER_MEMBER_NAME, type Member } from '@baton/core/models/member';
 import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
+import { getShortName } from './member-name';
 import type { PresenceSummary } from './presence';
 
 type MembersById = Record<string, Pick<Member, 'display_name'>>;
@@ -46,7 +47,7 @@ export function describePresence(
     );
     if (!first) continue;
     return t(`conversation.presence.${activity}`, {
-      name: getMemberName(membersById, first.memberId),
+      name: getShortName(getMemberName(membersById, first.memberId)),
       count: others.length + 1,
       otherCount: others.length,
     });

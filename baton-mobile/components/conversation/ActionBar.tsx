@@ -33,13 +33,14 @@ export function ActionBar({ conversation }: Props): ReactElement {
       <View
         role="toolbar"
         aria-label={t('conversation.actions.label')}
-        className="flex-row flex-wrap items-center border-t-hair border-hairline bg-surface py-1.5 pl-3 pr-1"
+        className="flex-row flex-wrap items-center border-t-hair border-hairline bg-surface py-1.5 pl-3 pr-2"
       >
         <ModeButton conversation={conversation} />
         {canTakeOver(conversation) && canReturnToAi(conversation) && (
           <ActionBarItem
             icon="sparkles-outline"
             label={t('conversation.actions.returnToAi')}
+            shortLabel={t('conversation.actions.returnToAiShort')}
             disabled={isOffline || isModePending}
             onPress={() => void returnToAi(conversation)}
           />

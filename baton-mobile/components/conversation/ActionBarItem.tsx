@@ -8,12 +8,14 @@ import { Touchable } from '../ui/Touchable';
 interface Props {
   icon: IconName;
   label: string;
+  /** Displayed instead of `label`, which remains the accessible name. */
+  shortLabel?: string;
   isBusy?: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function ActionBarItem({ icon, label, isBusy, ...props }: Props): ReactElement {
+export function ActionBarItem({ icon, label, shortLabel, isBusy, ...props }: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
@@ -25,7 +27,7 @@ export function ActionBarItem({ icon, label, isBusy, ...props }: Props): ReactEl
         {isBusy ? <Spinner /> : <Icon name={icon} color="secondary" />}
       </View>
       <Text variant="tab" color="secondary">
-        {label}
+        {shortLabel ?? label}
       </Text>
     </Touchable>
   );

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePresence } from '../../hooks/usePresence';
-import { useConnectionStore } from '../../store/connection.store';
-import { useDirectoryStore } from '../../store/directory.store';
-import { describePresence } from '../../utils/conversation-labels';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Avatar } from '../ui/Avatar';
 import { BackButton } from '../ui/BackButton';
@@ -13,8 +10,7 @@ import { HeaderSurface } from '../ui/HeaderSurface';
 import { Text } from '../ui/Text';
 import { HolderStrip } from './HolderStrip';
 import { ModeToggle } from './ModeToggle';
-import { StatusBadge } from './StatusBadge';
-import { TagStrip } from './TagStrip';
+import { StatusLine } from './StatusLine';
 
 interface Props {
   conversation: Conversation;
@@ -24,51 +20,34 @@ interface Props {
 export function ConversationHeader({ conversation, isReadOnly }: Props): ReactElement {
   const { t } = useTranslation();
   const { isVisitorOnline } = usePresence(conversation.id);
-  const isLive = useConnectionStore((state) => state.status === 'live');
 
   return (
     <HeaderSurface>
       <View role="banner" aria-label={t('conversation.headerLabel')}>
-        <View className="flex-row items-center pl-1 pr-3">
+        <View className="flex-row items-center pl-1">
           <BackButton />
           <Avatar
             name={conversation.visitor_label}
             presence={isVisitorOnline ? 'online' : undefined}
           />
-          <View className="ml-2.5 flex-1 pb-2">
-            <View className="min-h-11 flex-row items-center gap-2">
-              <Text role="heading" variant="label" numberOfLines={1} className="flex-1">
+          <View className="ml-2.5 flex-1">
+            <View className="min-h-11 flex-row items-center gap-2 pr-3">
+              <Text
+                role="heading"
+                variant="label"
+                numberOfLines={1}
+                className="flex-1 pt-2 text-left"
+              >
                 {conversation.visitor_label}
               </Text>
               {!isReadOnly && <ModeToggle conversation={conversation} />}
             </View>
-            <View className="pointer-events-none -mt-1.5 flex-row items-center gap-1.5">
-              <StatusBadge status={conversation.status} />
-              {isLive && !isReadOnly && <PresenceText conversationId={conversation.id} />}
-            </View>
+            <StatusLine conversation={conversation} isReadOnly={isReadOnly} />
           </View>
         </View>
-        <TagStrip tagIds={conversation.tag_ids} />
         {!isReadOnly && <HolderStrip conversation={conversation} />}
       </View>
       <ConnectionBanner />
     </HeaderSurface>
-  );
-}
-
-function PresenceText({ conversationId }: { conversationId: string }): ReactElement {
-  const presence = usePresence(conversationId);
-  const membersById = useDirectoryStore((state) => state.membersById);
-  const color = presence.colleagues.length > 0 ? 'accent' : 'secondary';
-  return (
-    <Text
-      variant="caption"
-      color={color}
-      numberOfLines={1}
-      ellipsizeMode="middle"
-      className="shrink"
-    >
-      {describePresence(presence, membersById)}
-    </Text>
   );
 }

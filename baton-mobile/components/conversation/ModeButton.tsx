@@ -2,7 +2,7 @@ import { canTakeOver } from '@baton/core/conversation/state';
 import type { Conversation } from '@baton/core/models/conversation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasRecentlyChanged } from '../../hooks/useHasRecentlyChanged';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { returnToAi, takeOver } from '../../sync/control.sync';
@@ -21,14 +21,15 @@ export function ModeButton({ conversation }: Props): ReactElement {
   const isOffline = useIsOffline();
   const isPending = useIsControlPending(conversation.id, 'mode');
   const isTakeover = canTakeOver(conversation);
-  const hasActionChanged = useHasRecentlyChanged(isTakeover, PRESS_GUARD_MS);
+  const wasTakeover = useDebouncedValue(isTakeover, PRESS_GUARD_MS) ?? isTakeover;
+  const hasActionChanged = isTakeover !== wasTakeover;
   const changeMode = isTakeover ? takeOver : returnToAi;
 
   return (
     <Button
       size="compact"
       variant={isTakeover ? 'filled' : 'tinted'}
-      className="mr-1 grow"
+      className="grow"
       label={isTakeover ? t('conversation.actions.takeOver') : t('conversation.actions.returnToAi')}
       isBusy={isPending}
       disabled={isOffline || hasActionChanged}

@@ -11,7 +11,7 @@ import {
 import { getFirebaseOptions, getOrigin, type Stack } from '../stack/stack';
 
 /** Returns a separate client SDK instance, so that one process can hold many signed-in users. */
-function createAuth(stack: Stack): Auth {
+export function createAuth(stack: Stack): Auth {
   const auth = getAuth(initializeApp(getFirebaseOptions(stack), randomUUID()));
   connectAuthEmulator(auth, getOrigin(stack, 'auth'), { disableWarnings: true });
   return auth;

@@ -2,7 +2,7 @@ import { closeSync, createWriteStream, openSync, readFileSync, type WriteStream 
 
 const POLL_INTERVAL_MS = 500;
 const ROUTINE_LINE_PATTERN =
-  /^\s*$|verification passed|Running script|exited successfully|Using node@|drop support for Java|Env variable override/;
+  /^\s*$|verification passed|Running script|exited successfully|Cloud Functions triggers|Using node@|drop support for Java|Env variable override/;
 
 interface EmulatorLog {
   /** The Firebase CLI inherits this stream's file descriptor. */

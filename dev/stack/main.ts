@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { SEED_ACCOUNTS } from '../seed/accounts';
-import { runExpo } from './expo';
+import { runExpo } from '../../scripts/expo';
 import { assertPortsAvailable } from './prerequisites';
 import { runScript, ScriptError } from './script';
 import { DEV_STACK, getOrigin, type Stack } from './stack';

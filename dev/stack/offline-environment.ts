@@ -16,9 +16,3 @@ export const OFFLINE_FIREBASE_CLI_ENVIRONMENT: Environment = {
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',
 };
-
-export const OFFLINE_EXPO_ENVIRONMENT: Environment = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-};

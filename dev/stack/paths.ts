@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Stack } from './stack';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
 export function resolveFromRoot(...segments: string[]): string {
   return path.join(ROOT_DIRECTORY, ...segments);

@@ -1,6 +1,6 @@
 import express from 'express';
 import { startHttpServer, type Closeable } from '../../dev/http/listen';
-import { runExpo } from '../../dev/stack/expo';
+import { runExpo } from '../../scripts/expo';
 import { resolveStackOutput } from '../../dev/stack/paths';
 import type { Stack } from '../../dev/stack/stack';
 
@@ -11,6 +11,7 @@ export function exportApp(stack: Stack, signal: AbortSignal): Promise<void> {
     {
       project: 'dev/app',
       env: { EXPO_PUBLIC_BATON_STACK: stack.name },
+      stdout: 'pipe',
       signal,
     },
   );

@@ -11,6 +11,8 @@ export const NETWORK_ERROR_PATTERNS = [
   /^Failed to load resource/,
   /net::ERR_/,
   /Could not reach Cloud Firestore backend/,
+  // The SDK's own connectivity probe. Chromium's resolver rules keep it from leaving the machine.
+  /^Request to an external host: https:\/\/www\.google\.com\/images\/cleardot\.gif/,
 ];
 
 /** Records console errors, uncaught exceptions and requests to hosts other than loopback. */

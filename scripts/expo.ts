@@ -1,24 +1,30 @@
+import path from 'node:path';
 import { execa } from 'execa';
-import { OFFLINE_EXPO_ENVIRONMENT } from './offline-environment';
-import { resolveFromRoot } from './paths';
+
+const OFFLINE_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 interface ExpoOptions {
   /** The Expo project's directory, relative to the repository root. */
   project: 'baton-mobile' | 'dev/app';
   env?: Record<string, string>;
-  signal: AbortSignal;
+  stdout?: 'inherit' | 'pipe';
+  signal?: AbortSignal;
 }
 
 /** Runs the Expo CLI without network access. Rejects if it fails or `signal` aborts. */
 export async function runExpo(
   args: string[],
-  { project, env, signal }: ExpoOptions,
+  { project, env, stdout = 'inherit', signal }: ExpoOptions,
 ): Promise<void> {
   await execa('expo', args, {
-    cwd: resolveFromRoot(project),
-    env: { ...OFFLINE_EXPO_ENVIRONMENT, ...env },
+    cwd: path.resolve(import.meta.dirname, '..', project),
+    env: { ...OFFLINE_ENVIRONMENT, ...env },
     preferLocal: true,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', stdout, 'inherit'],
     cancelSignal: signal,
   });
 }

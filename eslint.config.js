@@ -69,6 +69,10 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['baton-mobile/*.js', 'dev/app/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
   { files: ['**/*.test.*'], extends: [typescript.configs.disableTypeChecked] },
   restrictImports('baton-*', []),
   restrictImports('baton-core', [CORE_BOUNDARY]),

@@ -64,7 +64,7 @@ export function useSendDraft(conversationId: string, mode: Mode, onSend: () => v
     const mentionIds =
       kind === 'note' ? findMentionedMembers(draft, members).map(({ id }) => id) : [];
     enqueueMessage({ conversationId, kind, body, mentionIds, shouldTakeOver });
-    updateDraft(conversationId, { [draft.kind]: '' });
+    updateDraft(conversationId, { [draft.kind]: '', selectedMemberIds: [] });
     reportTyping(conversationId, null);
     onSend();
   }

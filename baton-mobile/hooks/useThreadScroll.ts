@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useState, type RefObject } from 'react';
-import { clearThreadTarget, markThreadSeen } from '../store/thread.store';
+import { clearThreadTarget, getThread, markThreadSeen } from '../store/thread.store';
 import { loadPage } from '../sync/message.sync';
 import type { Thread } from '../types/thread';
 import { getLastSeq, hasNewerMessages } from '../utils/thread';
@@ -8,6 +8,15 @@ import type { ThreadRow } from '../utils/thread-rows';
 import { useSession } from './useSession';
 
 const HIGHLIGHT_DURATION_MS = 2000;
+
+/** Centers a row, or aligns its start if it is taller than the list. */
+export const CENTER_ALIGNMENT = { viewPosition: 0.5, viewPositionFallback: 'start' } as const;
+
+/**
+ * `oldRangeEnd` outlasts the render in which an old range joins the newest page. Following the end
+ * in that render would skip every message between the two.
+ */
+type ScrollPosition = 'latest' | 'oldRangeEnd' | 'aboveEnd';
 
 interface Options {
   conversationId: string;
@@ -20,6 +29,7 @@ interface ThreadScroll {
   /** The row that the list opens at. Null for the end of the list. */
   initialIndex: number | null;
   isAtLatest: boolean;
+  canFollowEnd: boolean;
   handleReady: () => void;
   loadOlderPage: () => void;
   loadNewerPage: () => void;
@@ -30,20 +40,30 @@ function findTargetIndex(rows: ThreadRow[]): number | null {
   return index === -1 ? null : index;
 }
 
+function getScrollPosition(conversationId: string, isAtEnd: boolean): ScrollPosition {
+  if (!isAtEnd) return 'aboveEnd';
+  const thread = getThread(conversationId);
+  return thread && hasNewerMessages(thread) ? 'oldRangeEnd' : 'latest';
+}
+
 /** Connects the list's scroll position to paging, to `seenSeq` and to the highlight of a jump. */
 export function useThreadScroll({ conversationId, thread, rows, listRef }: Options): ThreadScroll {
   const session = useSession();
   const [initialIndex] = useState(() => findTargetIndex(rows));
   const [isReady, setIsReady] = useState(false);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [position, setPosition] = useState<ScrollPosition>('latest');
   const isOldRange = hasNewerMessages(thread);
-  const isAtLatest = isAtEnd && !isOldRange;
+  const isAtLatest = position === 'latest' && !isOldRange;
   const lastSeq = getLastSeq(thread.messages);
 
-  useEffect(
-    () => listRef.current?.getState().listen('isWithinMaintainScrollAtEndThreshold', setIsAtEnd),
-    [listRef],
-  );
+  useEffect(() => {
+    const listState = isReady ? listRef.current?.getState() : undefined;
+    if (!listState) return;
+    const updatePosition = (isAtEnd: boolean): void =>
+      setPosition(getScrollPosition(conversationId, isAtEnd));
+    updatePosition(listState.isWithinMaintainScrollAtEndThreshold);
+    return listState.listen('isWithinMaintainScrollAtEndThreshold', updatePosition);
+  }, [conversationId, isReady, listRef]);
 
   useEffect(() => {
     if (isAtLatest) markThreadSeen(conversationId, lastSeq);
@@ -57,19 +77,25 @@ export function useThreadScroll({ conversationId, thread, rows, listRef }: Optio
 
   function handleReady(): void {
     setIsReady(true);
-    setIsAtEnd(listRef.current?.getState().isWithinMaintainScrollAtEndThreshold ?? true);
-  }
-
-  function loadOlderPage(): void {
-    void loadPage(session, conversationId, 'older');
+    // The initial position can include estimated row heights.
+    const index = findTargetIndex(rows);
+    if (index !== null)
+      void listRef.current?.scrollToIndex({ index, ...CENTER_ALIGNMENT, animated: false });
   }
 
   function loadNewerPage(): void {
     if (!isOldRange || thread.pageStatus.newer === 'loading') return;
-    // Otherwise the list would skip to its end when this page reaches the newest messages.
-    if (isAtEnd) listRef.current?.cancelScroll();
+    // Paging through the gap of a long outage releases the following that preceded the outage.
+    if (position === 'latest') listRef.current?.cancelScroll();
     void loadPage(session, conversationId, 'newer');
   }
 
-  return { initialIndex, isAtLatest, handleReady, loadOlderPage, loadNewerPage };
+  return {
+    initialIndex,
+    isAtLatest,
+    canFollowEnd: !isOldRange && position !== 'oldRangeEnd',
+    handleReady,
+    loadOlderPage: () => void loadPage(session, conversationId, 'older'),
+    loadNewerPage,
+  };
 }

@@ -17,12 +17,12 @@ export function MentionSuggestions({ members, onSelect }: Props): ReactElement |
   const { t } = useTranslation();
 
   if (members.length === 0) return null;
-  // An overlay, because a small phone has no spare height while the keyboard is open.
+  // It shrinks, so that on a small phone it cannot push the input under the keyboard.
   return (
     <View
       role="group"
       aria-label={t('composer.teammates')}
-      className="absolute inset-x-0 bottom-full border-y-hair border-line bg-surface"
+      className="shrink border-b-hair border-hairline bg-surface"
     >
       <ScrollView keyboardShouldPersistTaps="always" className="max-h-[140px]">
         {members.slice(0, MAX_SUGGESTION_COUNT).map((member) => (

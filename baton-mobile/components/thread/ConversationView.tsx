@@ -32,7 +32,8 @@ export function ConversationView({
 
   function handleShowLatest(): void {
     showLatestPage(id);
-    void listRef.current?.scrollToEnd({ animated: false });
+    // Sending shrinks the composer, and the list can mistake that resize for an upward scroll.
+    requestAnimationFrame(() => void listRef.current?.scrollToEnd({ animated: false }));
   }
 
   return (

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getSeenSeq } from '../../store/thread.store';
 import { getOutbox } from '../../sync/outbox.sync';
 import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 export function FailedSendActions({ conversationId, clientId }: Props): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   return (
     <View className="flex-row flex-wrap items-center justify-end">
@@ -25,7 +27,7 @@ export function FailedSendActions({ conversationId, clientId }: Props): ReactEle
         variant="text"
         size="compact"
         label={t('common.discard')}
-        onPress={() => getOutbox(conversationId).removeMessages([clientId])}
+        onPress={() => setIsConfirmingDiscard(true)}
       />
       <Button
         variant="text"
@@ -36,6 +38,14 @@ export function FailedSendActions({ conversationId, clientId }: Props): ReactEle
         disabled={isOffline}
         className="-mr-2"
         onPress={() => getOutbox(conversationId).retryMessage(clientId, getSeenSeq(conversationId))}
+      />
+      <Dialog
+        isOpen={isConfirmingDiscard}
+        title={t('thread.discardTitle')}
+        confirmLabel={t('common.discard')}
+        isDestructive
+        onConfirm={() => getOutbox(conversationId).removeMessages([clientId])}
+        onCancel={() => setIsConfirmingDiscard(false)}
       />
     </View>
   );

@@ -22,7 +22,7 @@ export function MessageItem({ conversationId, row }: Props): ReactElement {
         </Text>
       )}
       {row.delivery === 'failed' && (
-        <FailedSendActions conversationId={conversationId} clientId={row.key} />
+        <FailedSendActions key={row.key} conversationId={conversationId} clientId={row.key} />
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useThreadRows } from '../../hooks/useThreadRows';
-import { useThreadScroll } from '../../hooks/useThreadScroll';
+import { CENTER_ALIGNMENT, useThreadScroll } from '../../hooks/useThreadScroll';
 import type { Thread } from '../../types/thread';
 import { hasNewerMessages } from '../../utils/thread';
 import type { ThreadRow } from '../../utils/thread-rows';
@@ -15,6 +15,7 @@ import { PageStatusRow } from './PageStatusRow';
 import { VisitorTypingBubble } from './VisitorTypingBubble';
 
 const ESTIMATED_ROW_HEIGHT = 64;
+const PAGE_STATUS_ROW_HEIGHT = 44;
 
 export interface MessageListProps {
   conversationId: string;
@@ -41,12 +42,13 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const rows = useThreadRows(conversationId, thread);
-  const { initialIndex, isAtLatest, handleReady, loadOlderPage, loadNewerPage } = useThreadScroll({
-    conversationId,
-    thread,
-    rows,
-    listRef,
-  });
+  const { initialIndex, isAtLatest, canFollowEnd, handleReady, loadOlderPage, loadNewerPage } =
+    useThreadScroll({
+      conversationId,
+      thread,
+      rows,
+      listRef,
+    });
   const isOldRange = hasNewerMessages(thread);
 
   const footer = isOldRange ? (
@@ -69,15 +71,14 @@ export function MessageList({
         getItemType={getRowType}
         itemsAreEqual={shallow}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        estimatedHeaderSize={PAGE_STATUS_ROW_HEIGHT}
         recycleItems
         alignItemsAtEnd
         initialScrollAtEnd={initialIndex === null}
         initialScrollIndex={
-          initialIndex === null
-            ? undefined
-            : { index: initialIndex, viewPosition: 0.5, viewPositionFallback: 'start' }
+          initialIndex === null ? undefined : { index: initialIndex, ...CENTER_ALIGNMENT }
         }
-        maintainScrollAtEnd={!isOldRange}
+        maintainScrollAtEnd={canFollowEnd}
         maintainVisibleContentPosition
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -18,10 +18,8 @@ export function MessageListRow({ conversationId, row }: Props): ReactElement {
   const isContinuation = row.type === 'bubble' && !row.isGroupStart;
   return (
     <View className={isContinuation ? 'pt-0' : 'pt-2'}>
-      <View
-        aria-current={row.isTarget}
-        className={`px-4 py-0.5 ${row.isTarget ? 'bg-line' : 'bg-page'}`}
-      >
+      <View aria-current={row.isTarget} className="px-4 py-0.5">
+        {row.isTarget && <View className="absolute inset-0 bg-accent opacity-20" />}
         {row.type === 'system' ? (
           <SystemLine row={row} />
         ) : (

@@ -82,7 +82,7 @@ export class ThreadPage {
     await expect(async () => {
       await this.scrollBy(stepDistance);
       await expect(this.getBubble(body)).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
+    }).toPass({ intervals: [0], timeout: 15_000 });
   }
 
   /** The rendered bubbles and system lines from top to bottom. The list recycles its DOM nodes. */

@@ -12,14 +12,17 @@ const MANIFEST = {
 };
 
 /** Bundles the dev functions entry for the emulator. The dev stack rebuilds it on changes. */
-export async function startFunctionsBundler(stack: Stack): Promise<Closeable> {
+export async function startFunctionsBundler(
+  stack: Stack,
+  entryPath: string = 'dev/functions/index.ts',
+): Promise<Closeable> {
   const outputDirectory = resolveStackOutput(stack, 'functions');
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(MANIFEST));
 
   const bundler = await context({
-    entryPoints: [resolveFromRoot('dev/functions/index.ts')],
-    outdir: outputDirectory,
+    entryPoints: [resolveFromRoot(entryPath)],
+    outfile: path.join(outputDirectory, MANIFEST.main),
     bundle: true,
     platform: 'node',
     // CommonJS keeps the import order; ESM would hoist the external imports above the entry's setup.

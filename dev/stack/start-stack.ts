@@ -11,16 +11,18 @@ import type { ServiceName, Stack } from './stack';
 import { startSweepTimer } from './sweep-timer';
 import { warmUpFunctions } from './warm-up';
 
-interface StackOptions {
+export interface StackOptions {
   /** Cancels start-up. */
   signal?: AbortSignal;
   isSeeded?: boolean;
+  /** Replaces the dev functions entry. Relative to the repository root. */
+  functionsEntry?: string;
 }
 
 /** Starts every service of `stack` but the app. If start-up fails, it stops those that started. */
 export async function startStack(
   stack: Stack,
-  { signal, isSeeded }: StackOptions = {},
+  { signal, isSeeded, functionsEntry }: StackOptions = {},
 ): Promise<Closeable> {
   await assertEmulatorPrerequisites();
   const serviceNames = Object.keys(stack.ports) as ServiceName[];
@@ -35,7 +37,7 @@ export async function startStack(
   }
 
   try {
-    services.push(await startFunctionsBundler(stack));
+    services.push(await startFunctionsBundler(stack, functionsEntry));
     services.push(await startEmulators(stack, signal));
     services.push(await startAiServer(stack));
     services.push(await startMailbox(stack));

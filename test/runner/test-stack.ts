@@ -1,5 +1,5 @@
 import { assertPortsAvailable, findChromium } from '../../dev/stack/prerequisites';
-import { startStack } from '../../dev/stack/start-stack';
+import { startStack, type StackOptions } from '../../dev/stack/start-stack';
 import { isStackRunning, stack } from '../support/stack';
 import { exportApp, startAppServer } from './app-export';
 
@@ -10,6 +10,7 @@ import { exportApp, startAppServer } from './app-export';
 export async function runWithTestStack(
   signal: AbortSignal,
   action: (waitForApp: () => Promise<unknown>) => Promise<unknown>,
+  options: Omit<StackOptions, 'signal'> = {},
 ): Promise<void> {
   findChromium();
   if (isStackRunning) {
@@ -20,7 +21,7 @@ export async function runWithTestStack(
 
   const exportController = new AbortController();
   const appExport = exportApp(stack, AbortSignal.any([signal, exportController.signal]));
-  const backendStart = startStack(stack, { signal });
+  const backendStart = startStack(stack, { ...options, signal });
   // The app's port opens last, so a response from it means that everything is ready.
   const appStart = Promise.all([backendStart, appExport]).then(() => startAppServer(stack));
   const startResults = Promise.allSettled([backendStart, appStart]);

@@ -1,0 +1,34 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { vi } from 'vitest';
+
+/** Runs `competitor` to completion between the next command's first reads and its transaction. */
+export function runBeforeNextTransaction(db: Firestore, competitor: () => Promise<unknown>): void {
+  const spy = vi.spyOn(db, 'runTransaction').mockImplementation(async (work) => {
+    spy.mockRestore();
+    await competitor();
+    return db.runTransaction(work);
+  });
+}
+
+/** Makes the next two transactions both finish their reads before either commits. */
+export function overlapNextTransactions(db: Firestore): void {
+  const runTransaction = db.runTransaction.bind(db);
+  const resumeCallbacks: (() => void)[] = [];
+
+  function waitForBothReads(): Promise<void> {
+    return new Promise((resolve) => {
+      resumeCallbacks.push(resolve);
+      if (resumeCallbacks.length < 2) return;
+      spy.mockRestore();
+      for (const resume of resumeCallbacks) resume();
+    });
+  }
+
+  const spy = vi.spyOn(db, 'runTransaction').mockImplementation((work) =>
+    runTransaction(async (transaction) => {
+      const result = await work(transaction);
+      await waitForBothReads();
+      return result;
+    }),
+  );
+}

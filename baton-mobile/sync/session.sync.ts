@@ -1,6 +1,7 @@
 import { membershipSchema, type Access, type Membership } from '@baton/core/models/member';
 import { z } from 'zod';
 import { getDependencies } from '../lib/dependencies';
+import { subscribeToFailedListenerCount } from '../lib/listener-recovery';
 import { readCacheEntry, readStorageOwner, setStorageOwner, writeCacheEntry } from '../lib/storage';
 import { listenToAccess } from '../services/access.service';
 import {
@@ -117,11 +118,15 @@ export async function refreshMemberships(): Promise<void> {
   if (response) applyJoinResult(response.memberships);
 }
 
-/** Repeats `join` on return to the foreground and after an outage. */
+/** Repeats `join` whenever the memberships may have changed unobserved. */
 export function startMembershipSync(): Unsubscribe {
   return combineUnsubscribes([
     listenToForegroundState((isForeground) => {
       if (isForeground) void refreshMemberships();
+    }),
+    // A removal makes the rules deny other listeners, which can hold back the access snapshot.
+    subscribeToFailedListenerCount((failedCount) => {
+      if (failedCount > 0) void refreshMemberships();
     }),
     useConnectionStore.subscribe(({ status }, previousState) => {
       if (status === 'live' && previousState.status !== 'live') void refreshMemberships();

@@ -34,8 +34,10 @@ export function loadOlderNotifications(session: Session): void {
 /** Marks the conversation's unread notifications as read, including those that arrive later. */
 export function keepNotificationsRead(session: Session, conversationId: string): Unsubscribe {
   return listenToUnreadInConversation(session, conversationId, {
-    onValue: (notifications) =>
-      void markNotificationsRead(session, notifications).catch(console.warn),
+    onValue: (notifications) => {
+      if (notifications.length === 0) return;
+      markNotificationsRead(session, notifications).catch(console.warn);
+    },
   });
 }
 

@@ -13,6 +13,7 @@ test('shows the context that the widget reports, and updates it live', async ({
   const { widget, thread } = await openWidgetThread();
   const panel = await new ControlsPage(thread.page).openSheet('Visitor info');
 
+  await expect(panel.getByText('Here now')).toBeVisible();
   await expect(panel.getByRole('group', { name: 'Email' })).toContainText('Unknown');
   await expect(panel.getByRole('group', { name: 'Location' })).toContainText(/.+, .+/);
   await expect(panel.getByRole('group', { name: 'Browser' })).toContainText('Chrom');

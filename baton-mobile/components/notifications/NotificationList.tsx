@@ -48,7 +48,7 @@ export function NotificationList(): ReactElement {
         maintainVisibleContentPosition={{ data: true, autoscrollToTopThreshold: TOP_THRESHOLD }}
         style={{ flex: 1 }}
         onEndReached={() => loadOlderNotifications(session)}
-        ListFooterComponent={<NextPageFooter status={footerStatus} onRetry={handleRetry} />}
+        ListFooterComponent={<NextPageFooter status={footerStatus} onLoad={handleRetry} />}
       />
     </View>
   );

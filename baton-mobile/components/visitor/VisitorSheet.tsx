@@ -85,6 +85,9 @@ function VisitorDetails({
           />
         ))}
       </ListSection>
+      <Text variant="caption" color="secondary" className="pt-6">
+        {t('visitor.locationCredit')}
+      </Text>
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
-// Spans the handover from a press to a drag, and the interval between two scroll events.
+// Spans the transition from a touch to a drag, and the interval between two scroll events.
 const UNLOCK_DELAY_MS = 300;
 
-type Interaction = 'press' | 'drag';
+/** A press also covers a mouse. A native drag cancels the touch that started it. */
+type Interaction = 'press' | 'touch' | 'drag';
 
 export interface LayoutLockControls {
   beginInteraction: (interaction: Interaction) => void;

@@ -13,6 +13,10 @@ describe('countFittingTags', () => {
     expect(countFittingTags(names, 120, 1)).toBe(1);
   });
 
+  it('fits a long tag that can be truncated', () => {
+    expect(countFittingTags(['wholesale account enquiry', 'vip'], 130, 1)).toBe(1);
+  });
+
   it('fits fewer tags with large text', () => {
     expect(countFittingTags(names, 200, 2)).toBe(1);
   });

@@ -1,6 +1,7 @@
 // Estimates for a TagChip, in points. A chip shrinks, so an underestimate only truncates its name.
 const NARROW_CHARACTER_WIDTH = 6.6;
 const WIDE_CHARACTER_WIDTH = 13;
+const MIN_TRUNCATED_CHIP_WIDTH = 90;
 const CHIP_SPACING = 22;
 const OVERFLOW_LABEL_WIDTH = 18;
 /** CJK scripts and emoji start here. */
@@ -19,9 +20,11 @@ function estimateChipWidth(name: string, fontScale: number): number {
 export function countFittingTags(names: string[], width: number, fontScale: number): number {
   let usedWidth = 0;
   for (const [index, name] of names.entries()) {
-    usedWidth += estimateChipWidth(name, fontScale);
+    const chipWidth = estimateChipWidth(name, fontScale);
+    const minChipWidth = Math.min(chipWidth, MIN_TRUNCATED_CHIP_WIDTH * fontScale);
     const labelWidth = index < names.length - 1 ? OVERFLOW_LABEL_WIDTH * fontScale : 0;
-    if (usedWidth + labelWidth > width) return index;
+    if (usedWidth + minChipWidth + labelWidth > width) return index;
+    usedWidth += chipWidth;
   }
   return names.length;
 }

@@ -77,8 +77,9 @@ test('inserts a new chat only after the finger has lifted', async ({ workspace, 
   await writeConversations(workspace.id, 8);
   const inbox = new InboxPage(await openApp(workspace.operator));
   const touch = await startTouch(inbox.getRow('Guest 3'));
-  await touch.moveBy(-20);
   const rowBox = await inbox.getRow('Guest 3').boundingBox();
+  // The move cancels the long press. It does not scroll, because the list is at its top.
+  await touch.moveBy(30);
 
   await workspace.createConversation({ name: 'Mara Olsen' });
 

@@ -14,5 +14,10 @@ export function buildConversation(
     visitor_uid: id,
     visitor_label: id,
   };
-  return { ...createConversation(identity, 'ai', time), last_message_at: time, ...overrides };
+  return {
+    ...createConversation(identity, 'ai', time),
+    seq: 1,
+    last_message_at: time,
+    ...overrides,
+  };
 }

@@ -16,10 +16,10 @@ export function ConnectionBanner(): ReactNode {
     <View
       role="status"
       aria-live="polite"
-      className="flex-row items-center justify-center gap-2 bg-note-tint px-4 py-2"
+      className="flex-row items-center justify-center gap-2 bg-secondary px-4 py-2"
     >
-      <Icon name={isOffline ? 'cloud-offline-outline' : 'sync-outline'} size={16} color="note" />
-      <Text variant="chip" color="note" className="shrink">
+      <Icon name={isOffline ? 'cloud-offline-outline' : 'sync-outline'} size={16} color="surface" />
+      <Text variant="chip" color="surface" className="shrink">
         {isOffline ? t('connection.offline') : t('connection.reconnecting')}
       </Text>
     </View>

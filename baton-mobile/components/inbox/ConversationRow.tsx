@@ -54,7 +54,12 @@ function LoadedRow({
 
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
-      <View collapsable={false}>
+      <View
+        collapsable={false}
+        onTouchStart={() => layoutLock.beginInteraction('touch')}
+        onTouchEnd={() => layoutLock.endInteraction('touch')}
+        onTouchCancel={() => layoutLock.endInteraction('touch')}
+      >
         <Touchable
           accessibilityActions={enabledActions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={handleAccessibilityAction}

@@ -8,7 +8,7 @@ import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
 import { RowBadges } from './RowBadges';
 
-export const ESTIMATED_ROW_HEIGHT = 97;
+export const ESTIMATED_ROW_HEIGHT = 99;
 
 interface Props {
   conversation: Conversation;
@@ -23,8 +23,9 @@ interface Props {
 /** The layout that inbox rows and search hits share. */
 export function RowLayout({ conversation, title, indicator, children }: Props): ReactElement {
   const now = useNow(RELATIVE_TIME_INTERVAL_MS);
+  // No child is a touch target, because a target that unmounts does not report the touch's end.
   return (
-    <View className="flex-row items-start gap-3 border-b-hair border-hairline bg-surface px-4 py-3">
+    <View className="pointer-events-none flex-row items-start gap-3 border-b-hair border-hairline bg-surface px-4 py-3">
       <Avatar name={conversation.visitor_label} size={52} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">

@@ -1,14 +1,10 @@
 import type { Conversation } from '@baton/core/models/conversation';
-import { FORMER_MEMBER_NAME } from '@baton/core/models/member';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../hooks/useMember';
 import { useSession } from '../../hooks/useSession';
+import { getShortName } from '../../utils/member-name';
 import { Text } from '../ui/Text';
-
-function getShortName(displayName = FORMER_MEMBER_NAME): string {
-  return displayName === FORMER_MEMBER_NAME ? displayName : displayName.trim().replace(/\s.*/s, '');
-}
 
 /** The preview, prefixed with its sender unless that is the visitor or the system. */
 function usePreviewText({ last_message_preview: text, preview_source }: Conversation): string {

@@ -25,7 +25,9 @@ module.exports = {
       tab: ['11px', '14px'],
     },
     extend: {
-      borderWidth: { hair: '0.5px' },
+      // The empty value removes NativeWind's `hairline` width, with which the color class
+      // `border-hairline` would also draw all four sides on iOS and Android.
+      borderWidth: { hair: '0.5px', hairline: [] },
     },
   },
 };

@@ -8,7 +8,7 @@ import { SettingsPage } from './pages/settings';
 
 const test = baseTest.extend<{ profile: SettingsPage }>({
   profile: async ({ openApp, workspace }, provide) => {
-    const settings = new SettingsPage(await openApp(workspace.operator, { path: '/settings' }));
+    const settings = await SettingsPage.open(await openApp(workspace.operator));
     await settings.profileCard.click();
     await provide(settings);
   },

@@ -1,26 +1,24 @@
 import { memberSchema } from '@baton/core/models/member';
 import { notificationPrefsSchema } from '@baton/core/models/notification';
 import { getMemberCollectionPath, getWorkspaceCollectionPath } from '@baton/core/paths';
+import { setAppState } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { readCollection, readDocument } from '../support/store';
 import { InboxPage } from './pages/inbox';
 import { SettingsPage } from './pages/settings';
 
-const SETTINGS_ROUTE = { path: '/settings' };
 const ADMIN_LINK_PATTERN = /^(Team|Tags|Workspace Settings)$/;
 const DARK_TEXT_COLOR = 'rgb(245, 245, 247)';
 
 test.describe('the system notification permission', () => {
   // Granting an empty list denies every permission.
-  const DENIED_OPTIONS = { ...SETTINGS_ROUTE, permissions: [] };
+  const DENIED_OPTIONS = { permissions: [] };
 
   test(
     'shows a warning with Open Settings when denied',
     { tag: '@acceptance' },
     async ({ openApp, workspace }) => {
-      const settings = new SettingsPage(await openApp(workspace.operator, { permissions: [] }));
-
-      await settings.page.getByRole('tab', { name: 'Settings' }).click();
+      const settings = await SettingsPage.open(await openApp(workspace.operator, DENIED_OPTIONS));
 
       await expect(settings.permissionWarning).toBeVisible();
       await expect(settings.getButton('Open Settings')).toBeVisible();
@@ -28,18 +26,18 @@ test.describe('the system notification permission', () => {
   );
 
   test('is rechecked when the app returns to the foreground', async ({ openApp, workspace }) => {
-    const settings = new SettingsPage(await openApp(workspace.operator, DENIED_OPTIONS));
+    const settings = await SettingsPage.open(await openApp(workspace.operator, DENIED_OPTIONS));
     await expect(settings.permissionWarning).toBeVisible();
 
     await settings.page.context().grantPermissions(['notifications']);
     await settings.page.waitForFunction(() => Notification.permission === 'granted');
-    await settings.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await setAppState(settings.page, 'foreground');
 
     await expect(settings.permissionWarning).toBeHidden();
   });
 
   test('is offered until the user answers the request', async ({ openApp, workspace }) => {
-    const settings = new SettingsPage(await openApp(workspace.operator, SETTINGS_ROUTE));
+    const settings = await SettingsPage.open(await openApp(workspace.operator));
     const allowButton = settings.getButton('Allow notifications');
     await expect(allowButton).toBeVisible();
 
@@ -51,7 +49,7 @@ test.describe('the system notification permission', () => {
 });
 
 test('choosing Away stores the availability', async ({ openApp, workspace }) => {
-  const settings = new SettingsPage(await openApp(workspace.operator, SETTINGS_ROUTE));
+  const settings = await SettingsPage.open(await openApp(workspace.operator));
 
   await settings.getOption('Away').click();
 
@@ -61,7 +59,7 @@ test('choosing Away stores the availability', async ({ openApp, workspace }) => 
 });
 
 test('each push toggle stores only its own preference', async ({ openApp, workspace }) => {
-  const settings = new SettingsPage(await openApp(workspace.operator, SETTINGS_ROUTE));
+  const settings = await SettingsPage.open(await openApp(workspace.operator));
 
   await settings.getSwitch('New conversations').uncheck();
   await settings.getSwitch('Mentions').uncheck();
@@ -73,7 +71,7 @@ test('each push toggle stores only its own preference', async ({ openApp, worksp
 });
 
 test('the theme follows the system by default', async ({ openApp, workspace }) => {
-  const page = await openApp(workspace.operator, SETTINGS_ROUTE);
+  const { page } = await SettingsPage.open(await openApp(workspace.operator));
   const heading = page.getByRole('heading', { name: 'Settings' });
   await expect(heading).not.toHaveCSS('color', DARK_TEXT_COLOR);
 
@@ -83,7 +81,7 @@ test('the theme follows the system by default', async ({ openApp, workspace }) =
 });
 
 test('a chosen theme survives a restart', async ({ openApp, workspace }) => {
-  const page = await openApp(workspace.operator, SETTINGS_ROUTE);
+  const { page } = await SettingsPage.open(await openApp(workspace.operator));
 
   await new SettingsPage(page).getOption('Dark').click();
   await page.reload();
@@ -92,7 +90,7 @@ test('a chosen theme survives a restart', async ({ openApp, workspace }) => {
 });
 
 test('a confirmed deletion request shows as pending', async ({ openApp, workspace }) => {
-  const settings = new SettingsPage(await openApp(workspace.operator, SETTINGS_ROUTE));
+  const settings = await SettingsPage.open(await openApp(workspace.operator));
 
   await settings.requestDeletion();
 
@@ -106,7 +104,7 @@ test('controls that write to the server are disabled offline', async ({
   workspace,
 }) => {
   allowNetworkErrors();
-  const settings = new SettingsPage(await openApp(workspace.operator, SETTINGS_ROUTE));
+  const settings = await SettingsPage.open(await openApp(workspace.operator));
   await expect(settings.getSwitch('Mentions')).toBeEnabled();
   await expect(settings.getOption('Away')).toBeEnabled();
 
@@ -118,7 +116,7 @@ test('controls that write to the server are disabled offline', async ({
 });
 
 test('the admin links appear only with the admin role', async ({ openApp, workspace }) => {
-  const settings = new SettingsPage(await openApp(workspace.operator, SETTINGS_ROUTE));
+  const settings = await SettingsPage.open(await openApp(workspace.operator));
   const adminLinks = settings.page.getByRole('button', { name: ADMIN_LINK_PATTERN });
   await expect(settings.profileCard).toBeVisible();
   await expect(adminLinks).toHaveCount(0);
@@ -130,8 +128,11 @@ test('the admin links appear only with the admin role', async ({ openApp, worksp
 
 for (const path of ['/admin/tags', '/admin/workspace']) {
   test(`an operator who opens ${path} gets the inbox`, async ({ openApp, workspace }) => {
-    const page = await openApp(workspace.operator, { path });
+    const inbox = new InboxPage(await openApp(workspace.operator));
+    await expect(inbox.heading).toBeVisible();
 
-    await expect(new InboxPage(page).heading).toBeVisible();
+    await inbox.page.goto(path);
+
+    await expect(inbox.heading).toBeVisible();
   });
 }

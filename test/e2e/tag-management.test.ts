@@ -2,12 +2,15 @@ import { tagSchema } from '@baton/core/models/tag';
 import { getWorkspaceCollectionPath } from '@baton/core/paths';
 import { test as baseTest, expect } from '../support/fixtures';
 import { readCollection } from '../support/store';
+import { SettingsPage } from './pages/settings';
 import { TagsPage } from './pages/tags';
 
 const test = baseTest.extend<{ tags: TagsPage }>({
   tags: async ({ openApp, workspace }, provide) => {
     await workspace.admin.run('createTag', { name: 'Refund', color: '#0071E3' });
-    await provide(new TagsPage(await openApp(workspace.admin, { path: '/admin/tags' })));
+    const settings = await SettingsPage.open(await openApp(workspace.admin));
+    await settings.getButton('Tags').click();
+    await provide(new TagsPage(settings.page));
   },
 });
 

@@ -11,10 +11,11 @@ const MINUTES_LABEL = 'Auto-return to AI (minutes)';
 const test = baseTest.extend<{ form: SettingsPage }>({
   form: async ({ openApp, workspace }, provide) => {
     const page = await openApp(workspace.admin, {
-      path: '/admin/workspace',
       permissions: ['clipboard-read', 'clipboard-write'],
     });
-    await provide(new SettingsPage(page));
+    const settings = await SettingsPage.open(page);
+    await settings.getButton('Workspace Settings').click();
+    await provide(settings);
   },
 });
 
@@ -84,7 +85,7 @@ test('Copy snippet copies the script tag with the widget key', async ({ form, wo
   await form.getButton('Copy snippet').click();
 
   await expect(form.page.getByText('Snippet copied')).toBeVisible();
-  const scriptUrl = `${getOrigin(stack, 'shop')}/widget/widget.js`;
+  const scriptUrl = `${getOrigin(stack, 'shop')}/baton/widget.js`;
   expect(await form.page.evaluate(() => navigator.clipboard.readText())).toBe(
     `<script src="${scriptUrl}" data-widget-key="${workspace.widgetKey}" async></script>`,
   );

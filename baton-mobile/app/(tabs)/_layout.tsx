@@ -45,6 +45,9 @@ export default function TabsLayout(): ReactElement {
           lineHeight: 14,
         },
         tabBarBadgeStyle: {
+          // Anchored at its start, so that a long count does not cover the icon.
+          start: 16,
+          end: 'auto',
           fontFamily: FONT_FAMILIES.semibold,
           fontSize: 11,
           color: colors['on-accent'],

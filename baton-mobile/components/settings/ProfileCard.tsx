@@ -26,7 +26,7 @@ export function ProfileCard(): ReactElement {
     <SettingsCard footer={t('settings.availabilityHint')}>
       <Touchable
         aria-label={t('settings.editProfile', { name: member.display_name })}
-        className="flex-row items-center gap-4 border-b-hair border-hairline p-4"
+        className="flex-row items-center gap-4 border-hairline border-b-hair p-4"
         onPress={() => router.navigate('/profile')}
       >
         <Avatar

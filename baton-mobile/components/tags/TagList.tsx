@@ -30,7 +30,7 @@ export function TagList({ onEdit, onDelete }: Props): ReactElement {
   return (
     <SettingsCard>
       {tags.map((tag) => (
-        <View key={tag.id} className="flex-row items-center border-b-hair border-hairline pr-1">
+        <View key={tag.id} className="flex-row items-center border-hairline border-b-hair pr-1">
           <Touchable
             aria-label={t('tags.editNamed', { name: tag.name })}
             disabled={isOffline}

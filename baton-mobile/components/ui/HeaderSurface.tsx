@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function HeaderSurface({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View className="border-b-hair border-hairline bg-surface" style={{ paddingTop: insets.top }}>
+    <View className="border-hairline border-b-hair bg-surface" style={{ paddingTop: insets.top }}>
       {children}
     </View>
   );

@@ -14,6 +14,12 @@ export class SettingsPage {
     this.saveButton = this.getButton('Save');
   }
 
+  /** Switches to the Settings tab. */
+  static async open(page: Page): Promise<SettingsPage> {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    return new SettingsPage(page);
+  }
+
   getButton(name: string): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }

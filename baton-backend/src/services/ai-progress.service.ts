@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isAiTurnPending } from '@baton/core/conversation/state';
 import type { Presence } from '@baton/core/models/activity';
 import { AI_TYPING_ID, SINGLETON_ID } from '@baton/core/paths';
@@ -8,6 +9,7 @@ import type { BackendContext } from '../context';
 import { parsePartialAnswer } from '../prompts/output';
 import type { TaskOf } from '../repositories/job.repository';
 import { getCollection, getConversationRef } from '../repositories/references';
+import { readQuery } from '../repositories/unit-of-work';
 
 const DRAFT_INTERVAL_MS = 250;
 const MAX_PRESENCE_COUNT = 10;
@@ -29,70 +31,58 @@ export function startAiProgress(
   const typingRef = getCollection(conversationRef, 'reply_typing').doc(AI_TYPING_ID);
   const draftRef = getCollection(conversationRef, 'ai_draft').doc(SINGLETON_ID);
   const controller = new AbortController();
-  let presences: Presence[] = [];
+  const presenceQuery = getCollection(conversationRef, 'presence')
+    .orderBy('updated_at', 'desc')
+    .limit(MAX_PRESENCE_COUNT);
   let output = '';
   let publishedText: string | null = null;
   let typingTime: number | null = null;
-  let isPending = false;
-  let pendingWrites: Promise<unknown> = Promise.resolve();
 
   function logError(error: unknown): void {
     warn('Publishing AI progress failed.', { conversationId: task.conversation_id }, error);
   }
 
-  function enqueueWrite(write: () => Promise<unknown>): void {
-    pendingWrites = pendingWrites.then(write).catch(logError);
+  async function publishTyping(): Promise<void> {
+    if (typingTime !== null && getTime() - typingTime < TYPING_HEARTBEAT_MS) return;
+    typingTime = getTime();
+    await typingRef.set({ updated_at: typingTime });
   }
 
-  function publishTyping(): void {
-    if (!isPending) return;
-    const now = getTime();
-    if (typingTime === null || now - typingTime >= TYPING_HEARTBEAT_MS) {
-      typingTime = now;
-      enqueueWrite(() => typingRef.set({ updated_at: now }));
+  async function publishDraft(): Promise<void> {
+    const text = parsePartialAnswer(output);
+    if (text === (publishedText ?? '')) return;
+    const presences = await readQuery(presenceQuery);
+    if (!presences.some((presence) => isMemberViewing(presence, getTime()))) return;
+    publishedText = text;
+    const { epoch, answered_seq } = task;
+    await draftRef.set({ text, epoch, answered_seq, updated_at: getTime() });
+  }
+
+  async function publishProgress(): Promise<void> {
+    const conversation = (await conversationRef.get()).data();
+    if (!conversation || !isAiTurnPending(conversation, task)) return controller.abort();
+    await publishTyping();
+    await publishDraft();
+  }
+
+  async function publishUntilAborted(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      await publishProgress().catch(logError);
+      // `sleep` rejects only when `signal` aborts.
+      await sleep(DRAFT_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
     }
   }
 
-  function publishDraft(): void {
-    const now = getTime();
-    const text = parsePartialAnswer(output);
-    if (
-      !isPending ||
-      text === (publishedText ?? '') ||
-      !presences.some((presence) => isMemberViewing(presence, now))
-    )
-      return;
-    publishedText = text;
-    enqueueWrite(() =>
-      draftRef.set({ text, epoch: task.epoch, answered_seq: task.answered_seq, updated_at: now }),
-    );
-  }
-
-  const stopConversationListener = conversationRef.onSnapshot((snapshot) => {
-    const conversation = snapshot.data();
-    isPending = conversation !== undefined && isAiTurnPending(conversation, task);
-    if (isPending) publishTyping();
-    else controller.abort();
-  }, logError);
-  const stopPresenceListener = getCollection(conversationRef, 'presence')
-    .orderBy('updated_at', 'desc')
-    .limit(MAX_PRESENCE_COUNT)
-    .onSnapshot(({ docs }) => (presences = docs.map((snapshot) => snapshot.data())), logError);
-  const timer = setInterval(() => {
-    publishTyping();
-    publishDraft();
-  }, DRAFT_INTERVAL_MS);
+  const publishing = publishUntilAborted(controller.signal);
 
   return {
     signal: controller.signal,
     onProgress: (latestOutput) => (output = latestOutput),
     async stop() {
-      clearInterval(timer);
-      stopConversationListener();
-      stopPresenceListener();
-      if (typingTime !== null) enqueueWrite(() => typingRef.delete());
-      if (publishedText !== null) enqueueWrite(() => draftRef.delete());
-      await pendingWrites;
+      controller.abort();
+      await publishing;
+      if (typingTime !== null) await typingRef.delete().catch(logError);
+      if (publishedText !== null) await draftRef.delete().catch(logError);
     },
   };
 }

@@ -57,8 +57,8 @@ describe('describePresence', () => {
   });
 
   it.each([
-    [true, 'Here now'],
-    [false, 'Not here'],
+    [true, 'In the chat'],
+    [false, 'Left the chat'],
   ])(
     'describes the visitor when no colleague is present (online: %s)',
     (isVisitorOnline, expected) => {

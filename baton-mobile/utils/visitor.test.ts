@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findExternalReferrer, formatLocation, isWebUrl } from './visitor';
+import { findExternalReferrer, formatLocation, formatUrl, isWebUrl } from './visitor';
 
 describe('isWebUrl', () => {
   it.each(['https://shop.example/care', 'HTTP://shop.example'])('accepts %s', (url) => {
@@ -15,6 +15,12 @@ describe('isWebUrl', () => {
     '',
   ])('rejects "%s"', (url) => {
     expect(isWebUrl(url)).toBe(false);
+  });
+});
+
+describe('formatUrl', () => {
+  it('omits the scheme and the trailing slash', () => {
+    expect(formatUrl('https://shop.example/care/')).toBe('shop.example/care');
   });
 });
 

@@ -9,6 +9,11 @@ export function isWebUrl(url: string): boolean {
   return WEB_URL_PATTERN.test(url);
 }
 
+/** Omits the scheme and a trailing slash. */
+export function formatUrl(url: string): string {
+  return url.replace(WEB_URL_PATTERN, '$1').replace(/\/$/, '');
+}
+
 function getHost(url: string): string | undefined {
   return WEB_URL_PATTERN.exec(url)?.[1]?.toLowerCase();
 }

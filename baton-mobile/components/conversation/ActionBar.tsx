@@ -33,7 +33,7 @@ export function ActionBar({ conversation }: Props): ReactElement {
       <View
         role="toolbar"
         aria-label={t('conversation.actions.label')}
-        className="flex-row flex-wrap items-center border-t-hair border-hairline bg-surface py-1.5 pl-3 pr-2"
+        className="flex-row flex-wrap items-center border-hairline border-t-hair bg-surface py-1.5 pl-3 pr-2"
       >
         <ModeButton conversation={conversation} />
         {canTakeOver(conversation) && canReturnToAi(conversation) && (

@@ -26,7 +26,7 @@ export function HolderStrip({ conversation }: Props): ReactElement {
 
   return (
     <View
-      className={`flex-row items-center border-t-hair border-hairline pl-4 ${isEscalated ? 'bg-note-tint' : 'bg-surface'}`}
+      className={`flex-row items-center border-hairline border-t-hair pl-4 ${isEscalated ? 'bg-note-tint' : 'bg-surface'}`}
     >
       <View className="flex-1 py-1">
         {isEscalated ? (

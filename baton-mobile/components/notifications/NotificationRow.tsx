@@ -40,7 +40,7 @@ export function NotificationRow({ notification }: Props): ReactElement {
 
   return (
     <Touchable
-      className={`flex-row items-start gap-3 border-b-hair border-hairline px-4 py-3 ${isRead ? 'bg-surface' : 'bg-accent-tint'}`}
+      className={`flex-row items-start gap-3 border-hairline border-b-hair px-4 py-3 ${isRead ? 'bg-surface' : 'bg-accent-tint'}`}
       onPress={() => openConversation(conversation_id, message_id)}
     >
       <View>

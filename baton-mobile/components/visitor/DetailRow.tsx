@@ -25,7 +25,8 @@ export function DetailRow({ label, value, caption, onPress }: Props): ReactEleme
         <Text
           selectable={!onPress}
           color={onPress ? 'accent' : textColor}
-          numberOfLines={3}
+          numberOfLines={onPress ? 1 : undefined}
+          ellipsizeMode="middle"
           className="text-right"
         >
           {value ?? t('visitor.unknown')}

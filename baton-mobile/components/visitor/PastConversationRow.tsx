@@ -15,7 +15,7 @@ interface Props {
 export function PastConversationRow({ conversation, onPress }: Props): ReactElement {
   return (
     <Touchable
-      className="min-h-11 flex-row items-center gap-2 border-b-hair border-hairline py-2"
+      className="min-h-11 flex-row items-center gap-2 border-hairline border-b-hair py-2"
       onPress={onPress}
     >
       <View className="flex-1 gap-0.5">

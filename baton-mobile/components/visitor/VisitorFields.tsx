@@ -6,6 +6,7 @@ import {
   findExternalReferrer,
   formatDateTime,
   formatLocation,
+  formatUrl,
   isWebUrl,
 } from '../../utils/visitor';
 import { DetailRow } from './DetailRow';
@@ -42,5 +43,5 @@ export function VisitorFields({ visitor, pageViews }: Props): ReactElement {
 
 function UrlRow({ label, url }: { label: string; url: string | null }): ReactElement {
   const handlePress = url !== null && isWebUrl(url) ? () => openLink(url) : undefined;
-  return <DetailRow label={label} value={url} onPress={handlePress} />;
+  return <DetailRow label={label} value={url && formatUrl(url)} onPress={handlePress} />;
 }

@@ -7,18 +7,27 @@ import { getOrigin, type Stack } from '../../dev/stack/stack';
 
 const INDEX_FILE = 'baton-backend/firestore.indexes.json';
 
+// These are queried by equality only, which Firestore serves by merging single-field indexes.
+const EQUALITY_ONLY_COLLECTIONS = ['search_entries', 'search_filters'];
+
+const fieldModeSchema = z.object({
+  order: z.string().optional(),
+  arrayConfig: z.string().optional(),
+});
 const indexSchema = z.object({
   collectionGroup: z.string(),
   queryScope: z.string(),
-  fields: z.array(
-    z.object({
-      fieldPath: z.string(),
-      order: z.string().optional(),
-      arrayConfig: z.string().optional(),
-    }),
-  ),
+  fields: z.array(fieldModeSchema.extend({ fieldPath: z.string() })),
 });
-const indexFileSchema = z.object({ indexes: z.array(indexSchema) });
+const fieldOverrideSchema = z.object({
+  collectionGroup: z.string(),
+  fieldPath: z.string(),
+  indexes: z.array(fieldModeSchema.extend({ queryScope: z.string() })),
+});
+const indexFileSchema = z.object({
+  indexes: z.array(indexSchema),
+  fieldOverrides: z.array(fieldOverrideSchema),
+});
 const usageSchema = z.object({
   reports: z
     .array(
@@ -30,15 +39,12 @@ export type Index = z.infer<typeof indexSchema>;
 
 /** The emulator enforces no composite index, but reports those that queries would have needed. */
 export async function assertIndexesDeclared(stack: Stack, projectIds: string[]): Promise<void> {
-  const { indexes } = indexFileSchema.parse(
-    JSON.parse(await readFile(resolveFromRoot(INDEX_FILE), 'utf8')),
-  );
   const usedIndexes = (
     await pMap(projectIds, (projectId) => fetchUsedIndexes(stack, projectId), { concurrency: 8 })
   ).flat();
   if (usedIndexes.length === 0) throw new ScriptError('The emulator reported no index usage.');
 
-  const missingIndexes = findMissingIndexes(usedIndexes, indexes);
+  const missingIndexes = findMissingIndexes(usedIndexes, await readDeclaredIndexes());
   if (missingIndexes.length > 0) {
     throw new ScriptError(`${INDEX_FILE} lacks these indexes:\n${missingIndexes.join('\n')}`);
   }
@@ -46,7 +52,24 @@ export async function assertIndexesDeclared(stack: Stack, projectIds: string[]):
 
 export function findMissingIndexes(usedIndexes: Index[], declaredIndexes: Index[]): string[] {
   const declared = new Set(declaredIndexes.map(formatIndex));
-  return [...new Set(usedIndexes.map(formatIndex))].filter((index) => !declared.has(index));
+  const required = usedIndexes.filter(
+    (index) => !EQUALITY_ONLY_COLLECTIONS.includes(index.collectionGroup),
+  );
+  return [...new Set(required.map(formatIndex))].filter((index) => !declared.has(index));
+}
+
+/** Returns the composite indexes and the single-field indexes of the field overrides. */
+async function readDeclaredIndexes(): Promise<Index[]> {
+  const content = await readFile(resolveFromRoot(INDEX_FILE), 'utf8');
+  const { indexes, fieldOverrides } = indexFileSchema.parse(JSON.parse(content));
+  const singleFieldIndexes = fieldOverrides.flatMap((override) =>
+    override.indexes.map(({ queryScope, ...mode }) => ({
+      collectionGroup: override.collectionGroup,
+      queryScope,
+      fields: [{ fieldPath: override.fieldPath, ...mode }],
+    })),
+  );
+  return [...indexes, ...singleFieldIndexes];
 }
 
 async function fetchUsedIndexes(stack: Stack, projectId: string): Promise<Index[]> {

@@ -19,7 +19,7 @@ export function useLayoutLock(listKey: string): [isLocked: boolean, controls: La
   const interactions = useRef(new Set<Interaction>());
   const unlockTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  // A list that is replaced during an interaction never reports its end.
+  // A row that unmounts during an interaction never reports its end.
   useEffect(() => {
     const activeInteractions = interactions.current;
     return () => {

@@ -22,6 +22,22 @@ test('opens the inbox of a large workspace with at most 150 document reads', asy
   expect(link.countDocumentReads()).toBeLessThanOrEqual(150);
 });
 
+test('returns to the top of a visited tab without the network', async ({
+  workspace,
+  openApp,
+  link,
+}) => {
+  await writeConversations(workspace.id, 20);
+  const inbox = new InboxPage(await openApp(workspace.operator, { proxy: link.proxy }));
+  await inbox.selectTab('Unassigned');
+  await inbox.scrollToRow('Guest 20');
+  link.stall();
+
+  await inbox.selectTab('New');
+
+  await expect(inbox.getRow('Guest 1')).toBeInViewport();
+});
+
 test('pages without repeats or gaps when the oldest visitor writes', async ({
   workspace,
   openApp,

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useDisplayedOrder } from '../../hooks/useDisplayedOrder';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { selectList, useInboxStore } from '../../store/inbox.store';
 import { loadNextPage } from '../../sync/inbox.sync';
 import { ConversationRow, type RowHandlers } from './ConversationRow';
@@ -29,15 +30,18 @@ export function ConversationList({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useInboxStore((state) => selectList(state, filterName));
-  const { ids, movedIds } = useDisplayedOrder(list.conversationIds, isLayoutLocked);
+  const { ids, movedIds } = useDisplayedOrder(filterName, list.conversationIds, isLayoutLocked);
   const { isRefreshing, refreshData } = useRefresh();
+  const listRef = useScrollReset(filterName);
   const isOffline = useIsOffline();
   const handleLoadNextPage = (): void => loadNextPage(filterName);
 
   return (
     <View role="region" aria-label={t('inbox.conversations')} className="flex-1">
       <LegendList
+        ref={listRef}
         data={ids}
+        dataKey={filterName}
         keyExtractor={(id) => id}
         renderItem={({ item }) => (
           <ConversationRow

@@ -15,7 +15,6 @@ export function InboxContent(): ReactElement {
     <>
       <NeedsHumanStrip isLayoutLocked={isLayoutLocked} />
       <ConversationList
-        key={filterName}
         filterName={filterName}
         isLayoutLocked={isLayoutLocked}
         layoutLock={layoutLock}

@@ -39,7 +39,7 @@ export function NeedsHumanStrip({ isLayoutLocked }: Props): ReactElement | null 
   return (
     <Touchable
       aria-expanded={isSelected}
-      className={`min-h-11 flex-row items-center gap-2 border-b-hair border-hairline px-4 py-2 ${isSelected ? 'bg-note' : 'bg-note-tint'}`}
+      className={`min-h-11 flex-row items-center gap-2 border-hairline border-b-hair px-4 py-2 ${isSelected ? 'bg-note' : 'bg-note-tint'}`}
       onPress={toggleNeedsHuman}
     >
       <Icon name="hand-left-outline" size={18} color={color} />

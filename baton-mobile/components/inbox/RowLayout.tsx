@@ -25,7 +25,7 @@ export function RowLayout({ conversation, title, indicator, children }: Props): 
   const now = useNow(RELATIVE_TIME_INTERVAL_MS);
   // No child is a touch target, because a target that unmounts does not report the touch's end.
   return (
-    <View className="pointer-events-none flex-row items-start gap-3 border-b-hair border-hairline bg-surface px-4 py-3">
+    <View className="pointer-events-none flex-row items-start gap-3 border-hairline border-b-hair bg-surface px-4 py-3">
       <Avatar name={conversation.visitor_label} size={52} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">

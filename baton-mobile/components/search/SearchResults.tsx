@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useSearch, type SearchResult } from '../../hooks/useSearch';
 import { getErrorMessage } from '../../lib/error-message';
 import { NextPageFooter } from '../inbox/NextPageFooter';
@@ -35,10 +36,11 @@ interface Props {
 export function SearchResults({ query }: Props): ReactElement {
   const { t } = useTranslation();
   const search = useSearch(query);
+  const listRef = useScrollReset(search.query);
 
   return (
     <View role="region" aria-label={t('search.results')} className="flex-1">
-      <View className="min-h-9 flex-row items-center gap-2 border-b-hair border-hairline bg-page px-4">
+      <View className="min-h-9 flex-row items-center gap-2 border-hairline border-b-hair bg-page px-4">
         <Text variant="chip" weight="medium" color="secondary" className="flex-1">
           {search.isSavedOnly ? t('search.savedScope') : t('search.scope')}
         </Text>
@@ -48,6 +50,7 @@ export function SearchResults({ query }: Props): ReactElement {
         <SearchPlaceholder search={search} />
       ) : (
         <LegendList
+          ref={listRef}
           data={search.hits}
           dataKey={search.query}
           keyExtractor={(hit) => hit.conversation_id}

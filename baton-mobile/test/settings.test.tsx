@@ -9,14 +9,12 @@ async function openSettingsWithoutPermission({
 }: {
   canAskAgain: boolean;
 }): Promise<void> {
-  jest
-    .mocked(getPermissionsAsync)
-    .mockResolvedValue({
-      status: PermissionStatus.DENIED,
-      granted: false,
-      expires: 'never',
-      canAskAgain,
-    });
+  jest.mocked(getPermissionsAsync).mockResolvedValue({
+    status: PermissionStatus.DENIED,
+    granted: false,
+    expires: 'never',
+    canAskAgain,
+  });
   await launchSignedInApp();
   await openSettings();
 }

@@ -40,6 +40,10 @@ export function TagForm({ tag, onSaved, onCancel }: Props): ReactElement {
     });
   }
 
+  function submitForm(): void {
+    if (!saveMutation.isPending) void handleSubmit(saveTag)();
+  }
+
   return (
     <View className="gap-4">
       <FormField
@@ -49,6 +53,7 @@ export function TagForm({ tag, onSaved, onCancel }: Props): ReactElement {
         icon="pricetag-outline"
         autoCapitalize="none"
         returnKeyType="done"
+        onSubmitEditing={submitForm}
         disabled={isOffline}
       />
       <View className="gap-2">
@@ -78,7 +83,7 @@ export function TagForm({ tag, onSaved, onCancel }: Props): ReactElement {
           label={tag ? t('common.save') : t('tags.create')}
           isBusy={saveMutation.isPending}
           disabled={isOffline}
-          onPress={() => void handleSubmit(saveTag)()}
+          onPress={submitForm}
         />
       </View>
     </View>

@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns';
 import type { OutboxEntry, OutboxState } from '../types/outbox';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
+// One shared array keeps a cached row shallowly equal to the row of its server copy.
 const NO_MENTION_SPANS: MentionSpan[] = [];
 const ESCALATION_EVENTS: SystemEvent['type'][] = ['ai_failed', 'ai_handoff', 'human_requested'];
 
@@ -115,7 +116,7 @@ function buildMessageRows({ messages, visitorSeenSeq, targetSeq }: ThreadRowSour
       senderId: message.sender_member_id,
       senderName: message.sender_name,
       body: message.body,
-      mentionSpans: message.mention_spans,
+      mentionSpans: message.mention_spans.length > 0 ? message.mention_spans : NO_MENTION_SPANS,
       delivery: isSeen ? 'seen' : 'sent',
       isGroupStart: true,
       hasSeenLabel: isSeen && message === lastReply,

@@ -86,3 +86,8 @@ it('counts neither system messages nor own messages as unseen', () => {
   ]);
   expect(countUnseenMessages(thread, 'ana')).toBe(2);
 });
+
+it('counts the messages in an unloaded gap as unseen', () => {
+  const thread = applyServerPage(buildLiveThread(1, 5), buildMessageRange(356, 405));
+  expect(countUnseenMessages(thread, 'ana')).toBe(400);
+});

@@ -95,11 +95,18 @@ function findFirstUnreadSeq(messages: Message[], lastReadAt: number | null): num
   return firstUnread?.seq ?? null;
 }
 
-/** Counts the replies and notes of other senders that arrived while the list's end was off screen. */
+/**
+ * Counts the messages that arrived while the list's end was off screen, except those that are
+ * known to be system messages or the member's own.
+ */
 export function countUnseenMessages(thread: Thread, ownMemberId: string): number {
-  const messages = hasNewerMessages(thread) ? thread.latestMessages : thread.messages;
-  return messages.filter(
-    ({ seq, sender_type, sender_member_id }) =>
-      seq > thread.seenSeq && sender_type !== 'system' && sender_member_id !== ownMemberId,
-  ).length;
+  const { messages, latestMessages, seenSeq } = thread;
+  const excludedSeqs = [...messages, ...latestMessages]
+    .filter(({ seq }) => seq > seenSeq)
+    .filter(
+      ({ sender_type, sender_member_id }) =>
+        sender_type === 'system' || sender_member_id === ownMemberId,
+    )
+    .map(({ seq }) => seq);
+  return getLastSeq(latestMessages) - seenSeq - new Set(excludedSeqs).size;
 }

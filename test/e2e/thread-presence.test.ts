@@ -1,8 +1,11 @@
+import { isUnread } from '@baton/core/conversation/state';
 import { presenceSchema, type Presence } from '@baton/core/models/activity';
-import { getConversationCollectionPath } from '@baton/core/paths';
+import { readMarkerSchema } from '@baton/core/models/conversation';
+import { getConversationCollectionPath, getMemberCollectionPath } from '@baton/core/paths';
 import { createPausedAiQuestion } from '../support/ai';
+import { setAppState } from '../support/device';
 import { expect } from '../support/fixtures';
-import { readDocument } from '../support/store';
+import { readConversation, readDocument } from '../support/store';
 import { test } from '../support/thread-fixtures';
 import type { TestWorkspace } from '../support/workspace';
 
@@ -12,6 +15,18 @@ function readOperatorPresence(
 ): Promise<Presence | null> {
   const path = getConversationCollectionPath(workspace.id, conversationId, 'presence');
   return readDocument(`${path}/${workspace.operator.uid}`, presenceSchema);
+}
+
+async function isUnreadByOperator(
+  workspace: TestWorkspace,
+  conversationId: string,
+): Promise<boolean> {
+  const path = getMemberCollectionPath(workspace.id, workspace.operator.id, 'read_markers');
+  const marker = await readDocument(`${path}/${conversationId}`, readMarkerSchema);
+  return isUnread(
+    await readConversation(workspace.id, conversationId),
+    marker?.last_read_at ?? null,
+  );
 }
 
 test('shows the draft of the AI as it is written, with a Take over that drops it', async ({
@@ -77,5 +92,20 @@ test.describe('in human mode', () => {
 
     await widget.open();
     await expect(thread.list.getByText('Seen', { exact: true })).toBeVisible();
+  });
+
+  test('marks a message as read only once the app is in the foreground', async ({
+    workspace,
+    conversation,
+    openThread,
+  }) => {
+    const thread = await openThread(conversation.id);
+    await setAppState(thread.page, 'background');
+    await conversation.visitor.send('Any news?');
+    await expect(thread.getBubble('Any news?')).toBeVisible();
+    expect(await isUnreadByOperator(workspace, conversation.id)).toBe(true);
+
+    await setAppState(thread.page, 'foreground');
+    await expect.poll(() => isUnreadByOperator(workspace, conversation.id)).toBe(false);
   });
 });

@@ -40,7 +40,7 @@ export function Composer({ conversationId, mode, onSend }: Props): ReactElement 
 
   return (
     <View
-      className={`shrink border-t-hair border-hairline ${editor.kind === 'note' ? 'bg-note-tint' : 'bg-surface'}`}
+      className={`shrink border-hairline border-t-hair ${editor.kind === 'note' ? 'bg-note-tint' : 'bg-surface'}`}
       style={{ paddingBottom: insets.bottom }}
     >
       {!isOffline && (

@@ -22,7 +22,7 @@ export function MentionSuggestions({ members, onSelect }: Props): ReactElement |
     <View
       role="group"
       aria-label={t('composer.teammates')}
-      className="shrink border-b-hair border-hairline bg-surface"
+      className="shrink border-hairline border-b-hair bg-surface"
     >
       <ScrollView keyboardShouldPersistTaps="always" className="max-h-[140px]">
         {members.slice(0, MAX_SUGGESTION_COUNT).map((member) => (

@@ -10,7 +10,7 @@ export function ReadOnlyNotice(): ReactElement {
 
   return (
     <View
-      className="border-t-hair border-hairline bg-surface"
+      className="border-hairline border-t-hair bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
       <Text variant="preview" color="secondary" className="p-4 text-center">

@@ -3,6 +3,7 @@ import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useThreadRows } from '../../hooks/useThreadRows';
 import { CENTER_ALIGNMENT, useThreadScroll } from '../../hooks/useThreadScroll';
 import type { Thread } from '../../types/thread';
@@ -80,8 +81,7 @@ export function MessageList({
         }
         maintainScrollAtEnd={canFollowEnd}
         maintainVisibleContentPosition
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         ListHeaderComponent={
           <PageStatusRow status={thread.pageStatus.older} onRetry={loadOlderPage} />
         }

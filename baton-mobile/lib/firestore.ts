@@ -33,30 +33,31 @@ function createSnapshotObserver<Snapshot extends DocumentSnapshot | QuerySnapsho
   { onSuccess, onFailure }: ListenerCallbacks,
 ): { next: (snapshot: Snapshot) => void; error: (error: Error) => void } {
   let wasFromCache = false;
-  return {
-    next: (snapshot) => {
-      const { fromCache } = snapshot.metadata;
-      if (wasFromCache && !fromCache) resyncs.emit();
-      wasFromCache = fromCache;
-      if (fromCache) return;
 
-      onSuccess();
-      let value: Value;
-      try {
-        value = parse(snapshot);
-      } catch (cause: unknown) {
-        const error = new Error('A snapshot does not match its schema.', { cause });
-        console.error(error);
-        observer.onError?.(error);
-        return;
-      }
-      observer.onValue(value);
-    },
-    error: (error) => {
-      onFailure();
-      observer.onError?.(error);
-    },
-  };
+  function handleError(error: Error): void {
+    onFailure();
+    observer.onError?.(error);
+  }
+
+  function handleSnapshot(snapshot: Snapshot): void {
+    const { fromCache } = snapshot.metadata;
+    if (wasFromCache && !fromCache) resyncs.emit();
+    wasFromCache = fromCache;
+    if (fromCache) return;
+
+    let value: Value;
+    try {
+      value = parse(snapshot);
+    } catch (cause: unknown) {
+      console.error(cause);
+      handleError(new Error('A snapshot does not match its schema.', { cause }));
+      return;
+    }
+    onSuccess();
+    observer.onValue(value);
+  }
+
+  return { next: handleSnapshot, error: handleError };
 }
 
 /** A rejection handler that rethrows every error except a denial by the security rules. */

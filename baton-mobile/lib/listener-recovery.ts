@@ -5,7 +5,7 @@ import { createEmitter } from '../utils/emitter';
 export interface ListenerCallbacks {
   /** The listener has received a snapshot from the server. */
   onSuccess: () => void;
-  /** The listener has terminated with an error. */
+  /** The listener has terminated with an error, or has received an invalid snapshot. */
   onFailure: () => void;
 }
 
@@ -36,6 +36,7 @@ export function subscribeWithRetry(
   }
 
   function scheduleRetry(): void {
+    clearTimeout(retryTimer);
     retryTimer = setTimeout(resubscribe, getBackoffDelay(retryCount));
     retryCount += 1;
     failedListeners.add(resubscribe);

@@ -57,15 +57,23 @@ test('pages without repeats or gaps when the oldest visitor writes', async ({
   await expect(inbox.getRow('Mara Olsen')).toBeInViewport();
 });
 
-test('removes a resolved chat from a later page', async ({ workspace, openApp }) => {
+test('removes a chat from a later page when it was resolved during a busy outage', async ({
+  workspace,
+  openApp,
+  link,
+}) => {
   const conversations = await writeConversations(workspace.id, 25);
-  const inbox = new InboxPage(await openApp(workspace.operator));
+  const inbox = new InboxPage(await openApp(workspace.operator, { proxy: link.proxy }));
   await inbox.scrollToRow('Guest 25');
-
+  link.dropOpenConnections();
+  await setAppState(inbox.page, 'background');
   await workspace.admin.run('setStatus', {
     conversation_id: conversations[24]!.id,
     status: 'resolved',
   });
+  await writeConversations(workspace.id, 35, Date.now());
+
+  await setAppState(inbox.page, 'foreground');
 
   await expect(inbox.getRow('Guest 25')).toBeHidden();
   await expect(inbox.getRow('Guest 24')).toBeInViewport();

@@ -25,7 +25,7 @@ export default function InboxScreen(): ReactElement {
 
   const header = (
     <InboxHeader>
-      <View className={`px-4 ${hasSearchText ? 'pb-3' : 'pb-0'}`}>
+      <View className={`px-4 pt-1 ${hasSearchText ? 'pb-3' : 'pb-0'}`}>
         <SearchField value={searchText} error={queryError} onChange={setSearchText} />
       </View>
       {!hasSearchText && <InboxTabs />}

@@ -3,6 +3,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useDisplayedOrder } from '../../hooks/useDisplayedOrder';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -60,7 +61,7 @@ export function ConversationList({
         }}
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}
-        keyboardDismissMode="on-drag"
+        {...LIST_KEYBOARD_PROPS}
         refreshing={isRefreshing}
         onRefresh={refreshData}
         onScrollBeginDrag={() => layoutLock.beginInteraction('drag')}

@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useSearch, type SearchResult } from '../../hooks/useSearch';
 import { getErrorMessage } from '../../lib/error-message';
@@ -58,8 +59,7 @@ export function SearchResults({ query }: Props): ReactElement {
           recycleItems
           estimatedItemSize={ESTIMATED_ROW_HEIGHT}
           style={{ flex: 1 }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
+          {...LIST_KEYBOARD_PROPS}
           onEndReached={search.loadNextPage}
           ListFooterComponent={
             <NextPageFooter status={search.nextPageStatus} onLoad={search.loadNextPage} />

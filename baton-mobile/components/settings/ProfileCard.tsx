@@ -46,7 +46,7 @@ export function ProfileCard(): ReactElement {
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Touchable>
       <SettingsRow
-        icon="radio-button-on-outline"
+        icon="pulse-outline"
         label={t('settings.availability')}
         trailing={
           <SegmentedControl

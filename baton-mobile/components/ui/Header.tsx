@@ -17,7 +17,7 @@ export function Header({ title, subtitle, hasBackButton, actions, children }: Pr
   return (
     <HeaderSurface>
       <View
-        className={`min-h-14 flex-row items-center gap-1 py-1.5 pr-2 ${hasBackButton ? 'pl-1' : 'pl-4'}`}
+        className={`min-h-14 flex-row items-center gap-1 pr-2 ${hasBackButton ? 'py-2 pl-1' : 'pb-3 pl-4 pt-4'}`}
       >
         {hasBackButton && <BackButton />}
         <View className="flex-1">

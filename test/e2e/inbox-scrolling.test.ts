@@ -1,5 +1,5 @@
 import { writeConversations } from '../support/bulk-conversations';
-import { startTouch } from '../support/device';
+import { setAppState, startTouch } from '../support/device';
 import { expect } from '../support/fixtures';
 import { test } from '../support/link-fixtures';
 import { readConversation } from '../support/store';

@@ -35,7 +35,7 @@ const TOPICS: Topic[] = [
     subject: 'plants that are safe for pets',
     pattern: /\b(pets?|cats?|dogs?|kittens?|pupp(y|ies)|toxic|poisonous)\b/i,
     answer:
-      'Boston ferns, calatheas and parlor palms are all safe around cats and dogs. Keep monsteras, pothos and snake plants out of their reach.',
+      'The Boston fern and the money plant are both safe around cats and dogs. Keep monsteras and snake plants out of their reach.',
   },
   {
     subject: 'a plant that looks unwell',

@@ -17,6 +17,7 @@ await runScript(async (signal) => {
     : DEV_STACK;
   if (options.app) await assertPortsAvailable(stack, ['app']);
 
+  if (options.lan) console.log('Anyone on this network can read and change the emulators’ data.');
   console.log('Starting the emulators and the stand-in servers…');
   const runningStack = await startStack(stack, { signal, isSeeded: true });
   try {

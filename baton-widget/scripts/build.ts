@@ -3,10 +3,15 @@ import { buildWidget } from './bundle';
 import { parseSettings } from './settings';
 
 try {
+  const settings = parseSettings(process.env);
+  for (const [name, value] of Object.entries(settings)) {
+    if (!value)
+      console.warn(`${name} is not set in baton-widget/.env, so this widget cannot connect.`);
+  }
   await buildWidget({
     entryPath: resolve(import.meta.dirname, '../src/chat.entry.ts'),
     outputDirectory: resolve(import.meta.dirname, '../dist'),
-    environment: parseSettings(process.env),
+    environment: settings,
   });
 } catch (error: unknown) {
   console.error(`The widget build failed. ${String(error)}`);

@@ -93,7 +93,7 @@ function drawFoliage(species: Species): VNode[] {
     return (
       <g
         transform={`translate(${offset * 16} 0) rotate(${offset * maxAngle}) scale(${scale})`}
-        color={LEAF_COLORS[index % LEAF_COLORS.length]}
+        style={{ color: LEAF_COLORS[index % LEAF_COLORS.length] }}
         fill="currentColor"
       >
         {STEMS[species]}

@@ -1,5 +1,6 @@
-import { initializeFirebase } from '@baton/widget/chat/firebase';
-import { createChatStarter } from '@baton/widget/chat/start';
+import { initializeFirebase, type Firebase } from '@baton/widget/chat/firebase';
+import { createChat } from '@baton/widget/chat/start';
+import type { ChatModule } from '@baton/widget/types';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
@@ -8,7 +9,7 @@ import { getFirebaseOptions, getOrigin, getStack } from '../stack/stack';
 // With `--lan`, the emulators are on the host that served the page, not on the phone's loopback.
 const stack = { ...getStack(process.env.BATON_STACK), host: location.hostname };
 
-export const startChat = createChatStarter((appName) => {
+function connectEmulators(appName: string): Firebase {
   const firebase = initializeFirebase(appName, {
     ...getFirebaseOptions(stack),
     region: stack.region,
@@ -17,4 +18,7 @@ export const startChat = createChatStarter((appName) => {
   connectFirestoreEmulator(firebase.db, stack.host, stack.ports.firestore);
   connectFunctionsEmulator(firebase.functions, stack.host, stack.ports.functions);
   return firebase;
-});
+}
+
+export const startChat: ChatModule['startChat'] = (widgetKey, store) =>
+  createChat(widgetKey, store, connectEmulators);

@@ -12,7 +12,7 @@ import { startPresenceSync } from './presence.sync';
 import { subscribeWithReconnect } from './reconnect';
 import { startReplyTypingSync } from './reply-typing.sync';
 import { startUnreadSync } from './unread.sync';
-import { combineCleanups, watchState } from './subscriptions';
+import { combineCleanups, watchState } from '../subscriptions';
 
 /** Feeds the store from the visitor's view and from whichever conversation that view names. */
 export function startConversationSync(visitor: VisitorContext): Unsubscribe {

@@ -14,7 +14,7 @@ import type { ThreadMessage } from '../store/state';
 import type { Store } from '../store/store';
 import type { Unsubscribe } from '../types';
 import { getCollection, type ConversationContext } from './context';
-import { watchState } from './subscriptions';
+import { watchState } from '../subscriptions';
 
 const MESSAGE_PAGE_SIZE = 50;
 

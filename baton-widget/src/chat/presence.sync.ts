@@ -5,7 +5,7 @@ import type { State } from '../store/state';
 import type { Unsubscribe } from '../types';
 import { getCollection, type ConversationContext } from './context';
 import { getSeenSeq, isViewing } from './unread.sync';
-import { combineCleanups, watchState } from './subscriptions';
+import { combineCleanups, watchState } from '../subscriptions';
 
 /** Publishes whether the visitor is viewing or typing, and the last message that they saw. */
 export function startPresenceSync(context: ConversationContext): Unsubscribe {

@@ -4,7 +4,7 @@ import { decodeTimestamps } from '@baton/core/timestamps';
 import { limit, onSnapshot, orderBy, query } from 'firebase/firestore';
 import type { Unsubscribe } from '../types';
 import { getCollection, type ConversationContext } from './context';
-import { combineCleanups } from './subscriptions';
+import { combineCleanups } from '../subscriptions';
 
 /** Sets `isReplyTyping` until the newest typing record expires by the server's clock. */
 export function startReplyTypingSync(context: ConversationContext): Unsubscribe {

@@ -3,7 +3,7 @@ import type { Store } from '../store/store';
 import type { Unsubscribe } from '../types';
 import { resetChat, startConversationSync } from './conversation.sync';
 import { signOutIfDeleted, type Firebase } from './firebase';
-import { watchState } from './subscriptions';
+import { watchState } from '../subscriptions';
 
 export interface Session {
   /** Signs in anonymously, unless this browser already has a login. */

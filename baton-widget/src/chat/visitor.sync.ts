@@ -4,7 +4,7 @@ import type { Contact, PendingPageView } from '../store/state';
 import type { Store } from '../store/store';
 import type { RunCommand } from './commands';
 import { createSerialTask } from './serial-task';
-import { watchState } from './subscriptions';
+import { watchState } from '../subscriptions';
 
 /** Uploads contact details and page views, but only while a conversation exists. */
 export function startVisitorSync(store: Store, runCommand: RunCommand): void {

@@ -1,5 +1,4 @@
 import type { VNode } from 'preact';
-import { useLayoutEffect, useState } from 'preact/hooks';
 import type { Actions } from './actions';
 import { getDelivery } from '../store/outbox';
 import type { OutboxMessage } from '../store/state';
@@ -12,15 +11,7 @@ interface Props {
 }
 
 export function OutboxRow({ message, actions }: Props): VNode {
-  const [, setRenderTime] = useState(0);
   const delivery = getDelivery(message);
-
-  // The delivery state depends on the clock, so the row renders again at the deadline.
-  useLayoutEffect(() => {
-    if (delivery !== 'sending') return;
-    const timer = setTimeout(() => setRenderTime(Date.now()), message.deadline - Date.now());
-    return () => clearTimeout(timer);
-  });
 
   return (
     <article class={`message visitor ${delivery}`}>
@@ -30,7 +21,7 @@ export function OutboxRow({ message, actions }: Props): VNode {
       </div>
       {delivery === 'failed' && (
         <div class="failure">
-          <span role="alert">{message.refusal ?? 'Couldn’t send. Check your connection.'}</span>
+          <span role="alert">{message.refusal ?? 'Couldn’t connect.'}</span>
           <button onClick={() => actions.discardMessage(message)}>Discard</button>
           <button class="error" onClick={() => actions.retryMessage(message)}>
             Retry

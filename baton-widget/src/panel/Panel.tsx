@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import type { ChatProps } from './props';
 import { QuickActions } from './QuickActions';
 import { Thread } from './Thread';
+import { trackVisualViewport } from './visual-viewport';
 
 // Keep in sync with the media query in panel.css.
 const FULL_SCREEN_QUERY = '(max-width: 480px), (max-height: 480px)';
@@ -32,7 +33,7 @@ export function Panel({ title, onClose, ...chat }: Props): VNode {
       // A restored panel must not take focus from the host page.
       if (chat.state.isOpenedByVisitor) focusComposer();
     }
-    return trackVisualViewport(dialog);
+    if (visualViewport) return trackVisualViewport(dialog, visualViewport);
   }, []);
 
   function handleKeyDown(event: KeyboardEvent): void {
@@ -43,7 +44,8 @@ export function Panel({ title, onClose, ...chat }: Props): VNode {
 
   function closeContactForm(): void {
     chat.store.update({ contactDraft: undefined });
-    focusComposer();
+    // The composer is mounted by the next render.
+    requestAnimationFrame(focusComposer);
   }
 
   return (
@@ -74,9 +76,11 @@ export function Panel({ title, onClose, ...chat }: Props): VNode {
           onClose={closeContactForm}
         />
       ) : (
-        <QuickActions {...chat} onComplete={focusComposer} />
+        <>
+          <QuickActions {...chat} onComplete={focusComposer} />
+          <Composer {...chat} inputRef={composerRef} />
+        </>
       )}
-      <Composer {...chat} inputRef={composerRef} />
     </dialog>
   );
 }
@@ -87,20 +91,4 @@ function describeStatus({ view, isReconnecting, dismissedConversationId }: State
   if (view.is_resolved) return 'Resolved';
   if (view.is_waiting) return 'Waiting for a person';
   return view.mode === 'ai' ? 'You’re chatting with our AI' : 'You’re chatting with our team';
-}
-
-/** A phone's keyboard shrinks the visual viewport but not the layout viewport. */
-function trackVisualViewport({ style }: HTMLElement): () => void {
-  const controller = new AbortController();
-  for (const type of ['resize', 'scroll']) {
-    visualViewport?.addEventListener(
-      type,
-      () => {
-        style.setProperty('--viewport-top', `${visualViewport?.offsetTop}px`);
-        style.setProperty('--viewport-height', `${visualViewport?.height}px`);
-      },
-      { signal: controller.signal },
-    );
-  }
-  return () => controller.abort();
 }

@@ -1,10 +1,11 @@
 import type { VisitorView } from '@baton/core/models/visitor';
 import type { VNode } from 'preact';
-import { getOutbox } from '../store/outbox';
+import { findSendingMessage, getOutbox } from '../store/outbox';
 import { Icon } from './Icon';
 import { MessageRow } from './MessageRow';
 import { OutboxRow } from './OutboxRow';
 import type { ChatProps } from './props';
+import { useRenderAt } from './useRenderAt';
 import { useThreadScroll } from './useThreadScroll';
 import { Welcome } from './Welcome';
 
@@ -14,6 +15,7 @@ export function Thread({ state, store, actions }: ChatProps): VNode {
   const messages = (hasConversation && state.messages) || [];
   const outbox = getOutbox(state);
   const { scrollerRef, handleScroll } = useThreadScroll(store, messages[0]?.id);
+  useRenderAt(findSendingMessage(state)?.deadline);
 
   return (
     <div

@@ -1,6 +1,6 @@
 import { SEND_TIMEOUT_MS } from '@baton/core/limits';
 import { createClientId } from '../client-id';
-import { removeOutboxMessage, saveOutboxMessage } from '../store/outbox';
+import { getOutbox, removeOutboxMessage, saveOutboxMessage } from '../store/outbox';
 import type { OutboxMessage } from '../store/state';
 import type { Store } from '../store/store';
 import type { Chat } from '../types';
@@ -29,7 +29,10 @@ export function createActions(store: Store, loadChat: () => Promise<Chat>): Acti
     sendDraft() {
       const body = store.getState().draft?.trim();
       if (!body || validateMessage(body)) return;
-      enqueueMessage({ clientId: createClientId(), body, queuedAt: Date.now() });
+      // Strictly increasing even if the browser coarsens the clock or the clock is set back.
+      const lastQueuedAt = getOutbox(store.getState()).at(-1)?.queuedAt ?? 0;
+      const queuedAt = Math.max(Date.now(), lastQueuedAt + 1);
+      enqueueMessage({ clientId: createClientId(), body, queuedAt });
       store.persist({ draft: undefined });
       store.update({ isScrolledUp: false });
     },

@@ -28,6 +28,8 @@ button[aria-disabled='true'] {
 
 .panel {
   --viewport-top: 0;
+  --viewport-left: 0px;
+  --viewport-width: 100vw;
   --viewport-height: 100dvh;
 
   position: fixed;
@@ -56,8 +58,9 @@ button[aria-disabled='true'] {
 
 @media (max-width: 480px), (max-height: 480px) {
   .panel {
-    inset: var(--viewport-top) 0 auto;
-    width: 100%;
+    /* A right-to-left host page uses the right inset and ignores the left one. */
+    inset: var(--viewport-top) calc(-1 * var(--viewport-left)) auto var(--viewport-left);
+    width: var(--viewport-width);
     height: var(--viewport-height);
     border-radius: 0;
   }
@@ -109,6 +112,14 @@ h2 {
   background: var(--surface);
   color: var(--secondary);
   font-size: 13px;
+}
+
+.contact .actions {
+  padding-inline: 0;
+}
+
+.contact .chip {
+  flex: 1;
 }
 
 /* iOS zooms the page when a field with a font size under 16px receives focus. */

@@ -1,6 +1,6 @@
-import type { State } from '../store/state';
-import type { Store } from '../store/store';
-import type { Unsubscribe } from '../types';
+import type { State } from './store/state';
+import type { Store } from './store/store';
+import type { Unsubscribe } from './types';
 
 /**
  * Runs `effect` with the selected value, and again after each change of that value. The cleanup

@@ -49,6 +49,12 @@ export class WidgetPage {
     await expect(this.panel).toBeVisible();
   }
 
+  async openSecondTab(): Promise<WidgetPage> {
+    const page = await this.page.context().newPage();
+    await page.goto(this.page.url());
+    return new WidgetPage(page);
+  }
+
   async close(): Promise<void> {
     await this.getButton('Close chat').click();
     await expect(this.launcher).toHaveAttribute('aria-expanded', 'false');

@@ -49,6 +49,8 @@ export type TaskOf<Type extends Task['type']> = Extract<Task, { type: Type }>;
 const jobSchema = z.object({
   task: taskSchema,
   attempt_count: z.int(),
+  /** Identifies the latest claim. Absent before the first. */
+  lease_id: z.string().optional(),
   /** When the sweep may run the job: the end of its trigger timeout, lease or retry delay. */
   due_at: z.number(),
 });

@@ -10,7 +10,7 @@ const receiptSchema = z.object({
   result_id: z.string().nullable(),
   expires_at: z.number(),
 });
-type Receipt = z.infer<typeof receiptSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
 
 /** A receipt records that the command `clientId` of user `uid` has been applied to `target`. */
 export function getReceiptRef(

@@ -12,19 +12,26 @@ import {
   type SetOptions,
   type WithFieldValue,
 } from 'firebase-admin/firestore';
-import pRetry from 'p-retry';
+import pRetry, { type Options } from 'p-retry';
 
 const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
 ];
-const CONFLICT_RETRY_OPTIONS = {
-  retries: 60,
+// After these the commit may have been applied. A rerun recognizes that as a replay.
+const TRANSIENT_CODES: unknown[] = [GrpcStatus.INTERNAL, GrpcStatus.UNKNOWN];
+
+const RETRY_OPTIONS: Options = {
+  retries: Infinity,
+  maxRetryTime: 30_000,
   minTimeout: 5,
   maxTimeout: 250,
   factor: 1.5,
   randomize: true,
+  shouldRetry: ({ error }) =>
+    'code' in error && [...CONFLICT_CODES, ...TRANSIENT_CODES].includes(error.code),
 };
 
 /** The write methods that `Transaction` and `WriteBatch` share. */
@@ -44,7 +51,7 @@ export interface Writer {
   delete<Model>(ref: DocumentReference<Model>): unknown;
 }
 
-type Reader = Pick<Firestore, 'getAll'>;
+export type Reader = Pick<Firestore, 'getAll'>;
 
 /** Reads, then staged writes that commit atomically. It may run several times. */
 export interface UnitOfWork {
@@ -57,33 +64,33 @@ type Work<Result> = (unit: UnitOfWork) => Promise<Result>;
 
 /** Commits only if no document that `work` read has changed. */
 export function runInTransaction<Result>(db: Firestore, work: Work<Result>): Promise<Result> {
-  return db.runTransaction((transaction) =>
-    work({ reader: transaction, writer: transaction, isTransaction: true }),
+  // `runTransaction` does not itself retry a failed precondition.
+  return pRetry(
+    () =>
+      db.runTransaction((transaction) =>
+        work({ reader: transaction, writer: transaction, isTransaction: true }),
+      ),
+    RETRY_OPTIONS,
   );
 }
 
 /** Takes no locks. `work` guards its writes with preconditions and is rerun when one fails. */
 export function runOptimistically<Result>(db: Firestore, work: Work<Result>): Promise<Result> {
-  return pRetry(
-    async () => {
-      const batch = db.batch();
-      const result = await work({ reader: db, writer: batch, isTransaction: false });
-      await batch.commit();
-      return result;
-    },
-    {
-      ...CONFLICT_RETRY_OPTIONS,
-      shouldRetry: ({ error }) => 'code' in error && CONFLICT_CODES.includes(error.code),
-    },
-  );
+  return pRetry(async () => {
+    const batch = db.batch();
+    const result = await work({ reader: db, writer: batch, isTransaction: false });
+    await batch.commit();
+    return result;
+  }, RETRY_OPTIONS);
 }
 
-type Snapshots<Models> = { [Index in keyof Models]: DocumentSnapshot<Models[Index]> };
+export type References<Models> = { [Index in keyof Models]: DocumentReference<Models[Index]> };
+export type Snapshots<Models> = { [Index in keyof Models]: DocumentSnapshot<Models[Index]> };
 
 /** Reads documents of different models in one round trip. */
 export function readDocuments<Models extends unknown[]>(
   reader: Reader,
-  ...refs: { [Index in keyof Models]: DocumentReference<Models[Index]> }
+  ...refs: References<Models>
 ): Promise<Snapshots<Models>> {
   // `getAll` applies each reference's converter, but its type admits only one model.
   return reader.getAll(...(refs as DocumentReference[])) as Promise<Snapshots<Models>>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { error as logError, warn } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { BackendContext } from '../context';
@@ -48,12 +49,19 @@ export async function runDueJobs(context: BackendContext): Promise<void> {
 }
 
 function claimJob({ db, getTime }: BackendContext, jobId: string): Promise<Job | null> {
+  const leaseId = randomUUID();
   return runOptimistically(db, async ({ writer }) => {
     const snapshot = await getJobCollection(db).doc(jobId).get();
     const job = snapshot.data();
+    // The previous commit was applied although it reported an error.
+    if (job?.lease_id === leaseId) return job;
     if (!job || (job.attempt_count > 0 && job.due_at > getTime())) return null;
 
-    const lease = { attempt_count: job.attempt_count + 1, due_at: getTime() + JOB_LEASE_MS };
+    const lease = {
+      lease_id: leaseId,
+      attempt_count: job.attempt_count + 1,
+      due_at: getTime() + JOB_LEASE_MS,
+    };
     writeIfUnchanged(writer, snapshot, lease);
     return { ...job, ...lease };
   });

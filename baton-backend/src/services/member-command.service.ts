@@ -18,7 +18,7 @@ import {
   type UnitOfWork,
   type Writer,
 } from '../repositories/unit-of-work';
-import { requireMember } from './access.service';
+import { readAsMember } from './access.service';
 import { decideChange, stageChange } from './conversation.service';
 import { resolveMemberAction, type ConversationCommand } from './member-action.service';
 import { isMessageReplay } from './message-replay';
@@ -58,16 +58,14 @@ async function stageCommand(
 ): Promise<StagedCommand> {
   const { workspace_id, conversation_id, client_id } = command;
   const ref = getConversationRef(context.db, workspace_id, conversation_id);
-  const [actor, [workspace, snapshot, storedMessage, receipt]] = await Promise.all([
-    requireMember(context, workspace_id, uid),
-    readDocuments(
-      unit.reader,
-      getWorkspaceRef(context.db, workspace_id),
-      ref,
-      getCollection(ref, 'messages').doc(client_id),
-      getReceiptRef(ref, uid, client_id),
-    ),
-  ]);
+  const [actor, [workspace, snapshot, storedMessage, receipt]] = await readAsMember(
+    context,
+    { reader: unit.reader, workspaceId: workspace_id, uid },
+    getWorkspaceRef(context.db, workspace_id),
+    ref,
+    getCollection(ref, 'messages').doc(client_id),
+    getReceiptRef(ref, uid, client_id),
+  );
   const conversation = requireData(snapshot, 'That conversation no longer exists.');
   const isMessage = command.command === 'sendMessage';
   if (isMessage ? isMessageReplay(storedMessage.data(), actor.id) : receipt.exists)

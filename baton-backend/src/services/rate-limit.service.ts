@@ -27,7 +27,7 @@ const WINDOWS: Record<LimitName, { durationMs: number; describeLimit: (limit: st
 
 /** A fixed window that starts at its first request. */
 const counterSchema = z.object({ count: z.int(), expires_at: z.number() });
-type Counter = z.infer<typeof counterSchema>;
+export type Counter = z.infer<typeof counterSchema>;
 
 /** `subject` is hashed because it may be an IP address. */
 export function getCounterRef(

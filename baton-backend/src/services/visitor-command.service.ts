@@ -1,54 +1,44 @@
 import { randomUUID } from 'node:crypto';
 import type { VisitorCommand, VisitorResult } from '@baton/core/commands/visitor';
+import type { Action } from '@baton/core/conversation/actions';
 import { createConversation, getNextUpdateTime } from '@baton/core/conversation/state';
-import { RefusalError } from '@baton/core/errors';
-import { getVisitorLabel, type Visitor, type VisitorView } from '@baton/core/models/visitor';
-import type { Workspace } from '@baton/core/models/workspace';
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { getVisitorLabel, type Visitor } from '@baton/core/models/visitor';
 import type { BackendContext } from '../context';
-import { getReceiptRef, writeReceipt } from '../repositories/receipt.repository';
-import { getCollection, getConversationRef, getWorkspaceRef } from '../repositories/references';
+import { writeReceipt } from '../repositories/receipt.repository';
 import { indexVisitor } from '../repositories/search.repository';
 import {
-  readDocuments,
-  readQuery,
   requireData,
   runOptimistically,
   writeIfUnchanged,
-  type UnitOfWork,
+  type Writer,
 } from '../repositories/unit-of-work';
 import { decideChange, stageChange, type LoadedConversation } from './conversation.service';
 import { isMessageReplay } from './message-replay';
 import { getCounterRef, stageIncrement } from './rate-limit.service';
+import { readVisitorDocuments, type VisitorDocuments } from './visitor-documents.service';
 import { stageVisitorProfile, type VisitorCaller } from './visitor-profile.service';
 
-interface VisitorRequest extends UnitOfWork {
+interface VisitorRequest {
   context: BackendContext;
+  writer: Writer;
   caller: VisitorCaller;
-  workspace: Workspace;
-  view: DocumentSnapshot<VisitorView>;
+  documents: VisitorDocuments;
 }
 
-export async function applyVisitorCommand(
+export function applyVisitorCommand(
   context: BackendContext,
   caller: VisitorCaller,
   command: VisitorCommand,
 ): Promise<VisitorResult> {
-  const { db } = context;
-  const [workspace] = await readQuery(
-    getCollection(db, 'workspaces').where('widget_key', '==', command.widget_key).limit(1),
-  );
-  if (!workspace)
-    throw new RefusalError({ code: 'NOT_FOUND' }, 'Chat is not set up for this site.');
-  const viewRef = getCollection(getWorkspaceRef(db, workspace.id), 'visitor_views').doc(caller.uid);
-
-  const conversationId = await runOptimistically(db, async (unit) => {
-    const request = { ...unit, context, caller, workspace, view: await viewRef.get() };
-    return command.command === 'sendMessage'
-      ? stageMessage(request, command)
-      : stageFollowUp(request, command);
+  return runOptimistically(context.db, async ({ writer }) => {
+    const documents = await readVisitorDocuments(context, caller.uid, command);
+    const request = { context, writer, caller, documents };
+    const conversationId =
+      command.command === 'sendMessage'
+        ? await stageMessage(request, command)
+        : await stageFollowUp(request, command);
+    return { workspace_id: documents.workspace.id, conversation_id: conversationId };
   });
-  return { workspace_id: workspace.id, conversation_id: conversationId };
 }
 
 /** Returns the id of the conversation that holds the message. */
@@ -56,23 +46,8 @@ async function stageMessage(
   request: VisitorRequest,
   command: VisitorCommand<'sendMessage'>,
 ): Promise<string> {
-  const { context, reader, writer, caller, workspace } = request;
-  const view = request.view.data();
-  const workspaceRef = getWorkspaceRef(context.db, workspace.id);
-  const conversations = getCollection(workspaceRef, 'conversations');
-  const recentConversationIds = [view?.conversation_id, view?.previous_conversation_id].filter(
-    (id) => typeof id === 'string',
-  );
-  const [current, profile, counter, ...storedMessages] = await readDocuments(
-    reader,
-    conversations.doc(view?.conversation_id ?? randomUUID()),
-    getCollection(workspaceRef, 'visitors').doc(view?.visitor_id ?? randomUUID()),
-    getCounterRef(context, 'visitorMessagesPerMinute', caller.uid),
-    ...recentConversationIds.map((id) =>
-      getCollection(conversations.doc(id), 'messages').doc(command.client_id),
-    ),
-  );
-  const storedMessage = storedMessages.find((snapshot) => snapshot.exists)?.data();
+  const { context, writer, caller, documents } = request;
+  const { workspace, profile, counter, storedMessage } = documents;
   if (storedMessage && isMessageReplay(storedMessage, null)) return storedMessage.conversation_id;
 
   stageIncrement(context, writer, 'visitorMessagesPerMinute', counter);
@@ -81,32 +56,32 @@ async function stageMessage(
     caller,
     command,
   });
-  const conversation = current.data();
-  const isStarting = !conversation || (command.start_new && conversation.status === 'resolved');
+  const status = documents.conversation.data()?.status;
+  const isStarting = !status || (command.start_new && status === 'resolved');
   const loaded = isStarting
     ? await startConversation(request, visitor)
-    : { workspace, conversation, updateTime: current.updateTime };
+    : requireConversation(documents);
   if (isStarting || command.name || command.email)
     indexVisitor(context.db, writer, loaded.conversation, visitor);
 
-  const change = await decideChange(context, loaded, {
-    action: { type: 'visitorMessage', body: command.body, visitorLabel: getVisitorLabel(visitor) },
-    clientId: command.client_id,
+  await stageAction(request, loaded, command.client_id, {
+    type: 'visitorMessage',
+    body: command.body,
+    visitorLabel: getVisitorLabel(visitor),
   });
-  if (change) await stageChange(context, writer, loaded, change);
   return loaded.conversation.id;
 }
 
 async function startConversation(
-  { context, writer, caller, workspace, view }: VisitorRequest,
+  { context, writer, caller, documents: { workspace, view } }: VisitorRequest,
   visitor: Visitor,
 ): Promise<LoadedConversation> {
-  const counter = await getCounterRef(
+  const counterRef = getCounterRef(
     context,
     'conversationsPerIpPerHour',
     `${workspace.id}:${caller.ipAddress}`,
-  ).get();
-  stageIncrement(context, writer, 'conversationsPerIpPerHour', counter);
+  );
+  stageIncrement(context, writer, 'conversationsPerIpPerHour', await counterRef.get());
 
   const identity = {
     id: randomUUID(),
@@ -130,45 +105,52 @@ async function startConversation(
 
 /** Stages a command that requires an existing conversation, and returns that conversation's id. */
 async function stageFollowUp(
-  { context, reader, writer, caller, workspace, view }: VisitorRequest,
+  request: VisitorRequest,
   command: VisitorCommand<'askForHuman' | 'updateVisitor'>,
 ): Promise<string> {
-  const { db } = context;
-  const { conversation_id, visitor_id } = requireData(view, 'Send a message first.');
-  const [current, profile, receipt, counter] = await readDocuments(
-    reader,
-    getConversationRef(db, workspace.id, conversation_id),
-    getCollection(getWorkspaceRef(db, workspace.id), 'visitors').doc(visitor_id),
-    getReceiptRef(view.ref, caller.uid, command.client_id),
-    // A counter per command, so that page views never use up the visitor's messages.
-    getCounterRef(context, 'visitorMessagesPerMinute', `${caller.uid}:${command.command}`),
-  );
-  if (receipt.exists) return conversation_id;
-  stageIncrement(context, writer, 'visitorMessagesPerMinute', counter);
-  writeReceipt(writer, receipt.ref, context.getTime());
+  const { context, writer, documents } = request;
+  const loaded = requireConversation(documents);
+  if (documents.receipt.exists) return loaded.conversation.id;
 
-  const conversation = requireData(current);
-  if (command.command === 'askForHuman') {
-    const loaded = { workspace, conversation, updateTime: current.updateTime };
-    const change = await decideChange(context, loaded, {
-      action: { type: 'askForHuman' },
-      clientId: command.client_id,
-    });
-    if (change) await stageChange(context, writer, loaded, change);
-    return conversation_id;
-  }
+  stageIncrement(context, writer, 'visitorMessagesPerMinute', documents.counter);
+  writeReceipt(writer, documents.receipt.ref, context.getTime());
+  if (command.command === 'updateVisitor') stageVisitorUpdate(request, loaded, command);
+  else await stageAction(request, loaded, command.client_id, { type: 'askForHuman' });
+  return loaded.conversation.id;
+}
 
-  const visitor = stageVisitorProfile(context, writer, profile, {
+function stageVisitorUpdate(
+  { context, writer, caller, documents }: VisitorRequest,
+  { workspace, conversation }: LoadedConversation,
+  command: VisitorCommand<'updateVisitor'>,
+): void {
+  const visitor = stageVisitorProfile(context, writer, documents.profile, {
     workspaceId: workspace.id,
     caller,
     command,
   });
-  if (command.name || command.email) {
-    indexVisitor(db, writer, conversation, visitor);
-    writeIfUnchanged(writer, current, {
-      visitor_label: getVisitorLabel(visitor),
-      updated_at: getNextUpdateTime(conversation, context.getTime()),
-    });
-  }
-  return conversation_id;
+  if (!command.name && !command.email) return;
+  indexVisitor(context.db, writer, conversation, visitor);
+  writeIfUnchanged(writer, documents.conversation, {
+    visitor_label: getVisitorLabel(visitor),
+    updated_at: getNextUpdateTime(conversation, context.getTime()),
+  });
+}
+
+async function stageAction(
+  { context, writer }: VisitorRequest,
+  loaded: LoadedConversation,
+  clientId: string,
+  action: Action,
+): Promise<void> {
+  const change = await decideChange(context, loaded, { action, clientId });
+  if (change) await stageChange(context, writer, loaded, change);
+}
+
+function requireConversation({ workspace, conversation }: VisitorDocuments): LoadedConversation {
+  return {
+    workspace,
+    conversation: requireData(conversation, 'Send a message first.'),
+    updateTime: conversation.updateTime,
+  };
 }

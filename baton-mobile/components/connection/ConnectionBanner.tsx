@@ -1,14 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLockedValue } from '../../hooks/useLockedValue';
 import { useConnectionStore } from '../../store/connection.store';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+interface Props {
+  /** Defers status changes, because showing or hiding the banner shifts the rows below it. */
+  isLayoutLocked?: boolean;
+}
+
 /** A full-width strip for a screen's header. Renders nothing while the connection is live. */
-export function ConnectionBanner(): ReactNode {
+export function ConnectionBanner({ isLayoutLocked = false }: Props): ReactNode {
   const { t } = useTranslation();
-  const status = useConnectionStore((state) => state.status);
+  const currentStatus = useConnectionStore((state) => state.status);
+  const status = useLockedValue(currentStatus, isLayoutLocked);
   if (status === 'live') return null;
 
   const isOffline = status === 'offline';

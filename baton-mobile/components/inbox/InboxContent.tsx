@@ -2,6 +2,7 @@ import type { Conversation } from '@baton/core/models/conversation';
 import { useState, type ReactElement } from 'react';
 import { useLayoutLock } from '../../hooks/useLayoutLock';
 import { selectFilterName, useInboxStore } from '../../store/inbox.store';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { ConversationList } from './ConversationList';
 import { NeedsHumanStrip } from './NeedsHumanStrip';
 import { QuickActionsSheet } from './QuickActionsSheet';
@@ -13,6 +14,7 @@ export function InboxContent(): ReactElement {
 
   return (
     <>
+      <ConnectionBanner isLayoutLocked={isLayoutLocked} />
       <NeedsHumanStrip isLayoutLocked={isLayoutLocked} />
       <ConversationList
         filterName={filterName}

@@ -5,7 +5,6 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useDirectoryStore } from '../../store/directory.store';
 import { selectActiveMembership, useSessionStore } from '../../store/session.store';
-import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { AvailabilityToggle } from './AvailabilityToggle';
@@ -40,7 +39,6 @@ export function InboxHeader({ children }: PropsWithChildren): ReactElement {
   return (
     <Header title={t('inbox.title')} subtitle={workspaceName ?? nameAtJoin} actions={actions}>
       {children}
-      <ConnectionBanner />
     </Header>
   );
 }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 export const NOTIFICATION_PAGE_SIZE = 30;
 
 interface NotificationState {
-  /** At most `MAX_EXACT_COUNT + 1`. */
+  /** At most `MAX_ALERT_COUNT + 1`. */
   unreadCount: number;
   /** Newest first. */
   notifications: Notification[];

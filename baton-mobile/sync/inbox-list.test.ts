@@ -28,6 +28,7 @@ async function openList(conversationCount: number, laterPageCount = 0) {
   const list: InboxList = new InboxList({
     filter,
     source: server,
+    firstPageSize: 21,
     startChangeFeed: () => feed.start(),
     onConversations: () => undefined,
     onState: (fields) => Object.assign(state, fields),

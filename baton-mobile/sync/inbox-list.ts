@@ -5,18 +5,16 @@ import {
 } from '@baton/core/conversation/inbox-filters';
 import type { Conversation } from '@baton/core/models/conversation';
 import { shallow } from 'zustand/shallow';
-import { MAX_EXACT_COUNT } from '../constants/inbox';
 import type { PageSource } from '../services/inbox.service';
 import type { InboxListState } from '../store/inbox.store';
 import type { Unsubscribe } from '../types/subscription';
 
-// One more than the largest exact count, so that the first page also provides the tab's count.
-const FIRST_PAGE_SIZE = MAX_EXACT_COUNT + 1;
 const PAGE_SIZE = 30;
 
 interface InboxListOptions {
   filter: InboxFilter;
   source: PageSource;
+  firstPageSize: number;
   /** Resolves once every later change in the workspace is passed to `applyChanges`. */
   startChangeFeed: () => Promise<void>;
   onConversations: (conversations: Conversation[]) => void;
@@ -42,7 +40,7 @@ export class InboxList {
 
   constructor(options: InboxListOptions) {
     this.options = options;
-    this.unsubscribe = options.source.listenToFirstPage(FIRST_PAGE_SIZE, {
+    this.unsubscribe = options.source.listenToFirstPage(options.firstPageSize, {
       onValue: (page) => this.applyFirstPage(page),
       onError: () => options.onState({ status: this.isSynced ? 'synced' : 'failed' }),
     });
@@ -87,13 +85,13 @@ export class InboxList {
   discardLaterPages(): void {
     if (!this.isPaged) return;
     this.stopPaging();
-    this.publish(this.rows.slice(0, FIRST_PAGE_SIZE), 'available');
+    this.publish(this.rows.slice(0, this.options.firstPageSize), 'available');
   }
 
   private applyFirstPage(page: Conversation[]): void {
     this.isSynced = true;
     this.options.onConversations(page);
-    const pageEnd = page[FIRST_PAGE_SIZE - 1];
+    const pageEnd = page[this.options.firstPageSize - 1];
     if (!pageEnd) {
       this.stopPaging();
       this.publish(page, 'none');

@@ -4,7 +4,7 @@ import {
   type InboxFilter,
   type InboxFilterName,
 } from '@baton/core/conversation/inbox-filters';
-import { COUNTED_FILTER_NAMES } from '../constants/inbox';
+import { COUNTED_FILTER_NAMES, MAX_ALERT_COUNT, MAX_TAB_COUNT } from '../constants/inbox';
 import { createChangeSource, createPageSource } from '../services/inbox.service';
 import {
   getConversations,
@@ -37,9 +37,12 @@ function prefillList(name: InboxFilterName, filter: InboxFilter): void {
 function startList(session: Session, name: InboxFilterName, changeFeed: ChangeFeed): void {
   if (listsByName.has(name)) return;
   const filter = getInboxFilter(name, session.memberId);
+  const maxCount = name === 'needs_human' ? MAX_ALERT_COUNT : MAX_TAB_COUNT;
   const list = new InboxList({
     filter,
     source: createPageSource(session.workspaceId, filter),
+    // The first page also provides the count, and its extra row distinguishes "20" from "20+".
+    firstPageSize: maxCount + 1,
     startChangeFeed: () => changeFeed.start(),
     onConversations: upsertConversations,
     onState: (fields) => updateList(name, fields),

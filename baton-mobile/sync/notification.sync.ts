@@ -1,4 +1,4 @@
-import { MAX_EXACT_COUNT } from '../constants/inbox';
+import { MAX_ALERT_COUNT } from '../constants/inbox';
 import {
   listenToNotifications,
   listenToUnreadInConversation,
@@ -43,7 +43,7 @@ export function keepNotificationsRead(session: Session, conversationId: string):
 
 /** Listens only to the unread count. The list loads when its screen first opens. */
 export function startNotificationSync(session: Session): Unsubscribe {
-  const stopCountListener = listenToUnreadNotifications(session, MAX_EXACT_COUNT + 1, {
+  const stopCountListener = listenToUnreadNotifications(session, MAX_ALERT_COUNT + 1, {
     onValue: (notifications) => setState({ unreadCount: notifications.length }),
   });
   return () => {

@@ -3,7 +3,7 @@ import { appendLoadedIds, findMovedIds, formatCount } from './inbox-rows';
 
 describe('formatCount', () => {
   it('caps the count above 20', () => {
-    expect([20, 21].map(formatCount)).toEqual(['20', '20+']);
+    expect([20, 21].map((count) => formatCount(count, 20))).toEqual(['20', '20+']);
   });
 });
 

@@ -1,7 +1,5 @@
-import { MAX_EXACT_COUNT } from '../constants/inbox';
-
-export function formatCount(count: number): string {
-  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : `${count}`;
+export function formatCount(count: number, maxCount: number): string {
+  return count > maxCount ? `${maxCount}+` : `${count}`;
 }
 
 /**

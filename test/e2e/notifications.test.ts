@@ -1,39 +1,9 @@
-import type { Notification } from '@baton/core/models/notification';
-import { getMemberCollectionPath } from '@baton/core/paths';
-import { encodeTimestamps } from '@baton/core/timestamps';
+import { writeNotifications } from '../support/bulk-notifications';
 import { test } from '../support/control-fixtures';
 import { expect } from '../support/fixtures';
-import { firestore, readNotifications } from '../support/store';
-import type { TestWorkspace } from '../support/workspace';
+import { readNotifications } from '../support/store';
 import { NotificationsPage } from './pages/notifications';
 import { ThreadPage } from './pages/thread';
-
-/** Writes unread rows for `workspace.operator`, from "Visitor 1" (newest) to "Visitor {rowCount}". */
-async function writeNotifications(
-  { id: workspaceId, operator }: TestWorkspace,
-  rowCount: number,
-): Promise<void> {
-  const collection = firestore.collection(
-    getMemberCollectionPath(workspaceId, operator.id, 'notifications'),
-  );
-  const batch = firestore.batch();
-  for (let index = 1; index <= rowCount; index += 1) {
-    const notification: Notification = {
-      id: `notification-${index}`,
-      member_id: operator.id,
-      conversation_id: `conversation-${index}`,
-      message_id: `message-${index}`,
-      type: 'new_conversation',
-      read: false,
-      created_at: Date.now() - index * 60_000,
-      visitor_label: `Visitor ${index}`,
-      actor_id: null,
-      preview: 'Hello',
-    };
-    batch.set(collection.doc(notification.id), encodeTimestamps(notification));
-  }
-  await batch.commit();
-}
 
 test(
   'a mention notifies the teammate and never reaches the visitor',
@@ -119,7 +89,7 @@ test('Mark all read includes the rows that are not loaded', async ({ workspace, 
   const notifications = new NotificationsPage(
     await openApp(workspace.operator, { path: '/notifications' }),
   );
-  await expect(notifications.tab).toHaveAccessibleName('Notifications, 20+ unread');
+  await expect(notifications.tab).toHaveAccessibleName('Notifications, 9+ unread');
   await expect(notifications.unreadDots.first()).toBeVisible();
 
   await notifications.markAllReadButton.click();

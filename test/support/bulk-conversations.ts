@@ -12,7 +12,10 @@ import { firestore } from './store';
 export async function writeConversations(
   workspaceId: string,
   count: number,
-  startTime = Date.now() - count,
+  {
+    startTime = Date.now() - count,
+    ...fields
+  }: { startTime?: number } & Partial<Conversation> = {},
 ): Promise<Conversation[]> {
   const collection = firestore.collection(getWorkspaceCollectionPath(workspaceId, 'conversations'));
   const conversations = Array.from({ length: count }, (_, index) =>
@@ -20,6 +23,7 @@ export async function writeConversations(
       workspace_id: workspaceId,
       visitor_label: `Guest ${index + 1}`,
       last_message_preview: 'Where is my order?',
+      ...fields,
     }),
   );
   const batch = firestore.batch();

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui/Icon';
-import { MAX_EXACT_COUNT } from '../../constants/inbox';
+import { MAX_ALERT_COUNT } from '../../constants/inbox';
 import { FONT_FAMILIES } from '../../constants/theme';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
+import { formatCount } from '../../utils/inbox-rows';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -28,7 +29,7 @@ export default function TabsLayout(): ReactElement {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadNotificationCount();
-  const badgeLabel = unreadCount > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : `${unreadCount}`;
+  const badgeLabel = formatCount(unreadCount, MAX_ALERT_COUNT);
 
   return (
     <Tabs

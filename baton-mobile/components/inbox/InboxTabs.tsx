@@ -2,7 +2,7 @@ import { INBOX_TABS, type InboxTab } from '@baton/core/conversation/inbox-filter
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { COUNTED_FILTER_NAMES } from '../../constants/inbox';
+import { COUNTED_FILTER_NAMES, MAX_TAB_COUNT } from '../../constants/inbox';
 import { selectFilterName, selectList, setInboxTab, useInboxStore } from '../../store/inbox.store';
 import { formatCount } from '../../utils/inbox-rows';
 import { Chip } from '../ui/Chip';
@@ -17,7 +17,8 @@ function TabChip({ tab, onSelect }: TabChipProps): ReactElement {
   const isSelected = useInboxStore((state) => selectFilterName(state) === tab);
   const count = useInboxStore((state) => {
     const rowCount = selectList(state, tab).conversationIds.length;
-    return rowCount > 0 && COUNTED_FILTER_NAMES.includes(tab) ? formatCount(rowCount) : undefined;
+    const hasCount = rowCount > 0 && COUNTED_FILTER_NAMES.includes(tab);
+    return hasCount ? formatCount(rowCount, MAX_TAB_COUNT) : undefined;
   });
   return (
     <Chip

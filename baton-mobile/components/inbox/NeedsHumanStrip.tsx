@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
+import { MAX_ALERT_COUNT, RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
+import { useLockedValue } from '../../hooks/useLockedValue';
 import { useNow } from '../../hooks/useNow';
 import { useConversationStore } from '../../store/conversation.store';
 import { selectList, toggleNeedsHuman, useInboxStore } from '../../store/inbox.store';
@@ -25,14 +26,12 @@ export function NeedsHumanStrip({ isLayoutLocked }: Props): ReactElement | null 
   );
 
   // Showing or hiding the strip shifts the rows below it.
-  const shouldBeVisible = isSelected || ids.length > 0;
-  const [isVisible, setIsVisible] = useState(shouldBeVisible);
-  if (!isLayoutLocked && isVisible !== shouldBeVisible) setIsVisible(shouldBeVisible);
+  const isVisible = useLockedValue(isSelected || ids.length > 0, isLayoutLocked);
   if (!isVisible) return null;
 
   const summary = t('inbox.needsHuman.summary', {
     count: ids.length,
-    countLabel: formatCount(ids.length),
+    countLabel: formatCount(ids.length, MAX_ALERT_COUNT),
     wait: formatDuration(now - (longestWaitStart ?? now)),
   });
   const color = isSelected ? 'surface' : 'note';

@@ -1,6 +1,8 @@
 import type { Locator } from '@playwright/test';
+import { getOrigin } from '../../dev/stack/stack';
 import { expect } from '../support/fixtures';
 import { appendVisitorMessages } from '../support/message-history';
+import { stack } from '../support/stack';
 import { test } from '../support/thread-fixtures';
 import { InboxPage } from './pages/inbox';
 
@@ -28,6 +30,17 @@ test.describe('message text', () => {
     await expect(thread.getBubble(body).getByRole('link')).toHaveText(
       'https://example.com/a_b?x=1&y=2',
     );
+  });
+
+  test('opens a link outside the app', async ({ workspace, openThread }) => {
+    const url = `${getOrigin(stack, 'mailbox')}/`;
+    const { id } = await workspace.createConversation({ body: url });
+    const { page, bubbles } = await openThread(id);
+    const openedPage = page.context().waitForEvent('page');
+
+    await bubbles.getByRole('link').tap();
+
+    await expect(await openedPage).toHaveURL(url);
   });
 
   test('shows markup as text', async ({ workspace, openThread }) => {

@@ -25,6 +25,7 @@ export function ThemeCard(): ReactElement {
             { value: 'dark', label: t('settings.theme.dark'), icon: 'moon-outline' },
           ]}
           value={preference}
+          isFullWidth
           onChange={handleChange}
         />
       </View>

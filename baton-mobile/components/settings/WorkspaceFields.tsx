@@ -55,6 +55,7 @@ function DefaultModeField({ control, disabled }: Props): ReactElement {
           { value: 'human', label: t('workspace.mode.human'), icon: 'person', color: 'accent' },
         ]}
         value={value}
+        isFullWidth
         disabled={disabled}
         onChange={onChange}
       />

@@ -17,6 +17,11 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /**
+   * Stretches the segments across a column. In a row, Yoga would give the control all of the row's
+   * width and leave none for its siblings, although a browser would not.
+   */
+  isFullWidth?: boolean;
   disabled?: boolean;
 }
 
@@ -25,6 +30,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isFullWidth,
   disabled,
 }: Props<Value>): ReactElement {
   return (
@@ -41,13 +47,13 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             disabled={disabled}
-            className="min-h-11 min-w-11 shrink grow py-1.5"
+            className={`min-w-11 shrink py-1.5 ${isFullWidth ? 'grow' : ''}`}
             onPress={() => {
               if (!isSelected) onChange(option.value);
             }}
           >
             <View
-              className={`grow flex-row items-center justify-center gap-1 rounded-[10px] px-2.5 ${isSelected ? 'bg-surface' : 'bg-hairline'}`}
+              className={`min-h-8 flex-row items-center justify-center gap-1 rounded-[10px] px-2.5 ${isSelected ? 'bg-surface' : 'bg-hairline'}`}
             >
               {option.icon && <Icon name={option.icon} size={14} color={color} />}
               <Text variant="chip" color={color} numberOfLines={1} className="shrink">

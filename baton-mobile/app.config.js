@@ -4,6 +4,16 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'app.baton.inbox';
 const BRAND_COLOR = '#0071E3';
 
+// Expo's template and modules declare these. The system photo picker needs no storage permission.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
 /**
  * @param {import('expo/config').ConfigContext} context
  * @returns {import('expo/config').ExpoConfig}
@@ -31,6 +41,7 @@ module.exports = ({ projectRoot }) => {
       package: APPLICATION_ID,
       // A backup would copy the sign-in and the cached conversations to another device.
       allowBackup: false,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),
         monochromeImage: resolveAsset('adaptive-icon.png'),

@@ -2,18 +2,39 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../types/subscription';
 
-/** Emits the current state and then each change. It may repeat a value. */
+const OFFLINE_POLL_INTERVAL_MS = 2000;
+
+/**
+ * Emits the current state and then each change. It may repeat a value. While offline it also polls,
+ * because Android can end on a stale "disconnected" event after it has frozen a background app.
+ */
 export function listenToNetworkState(onChange: (hasNetwork: boolean) => void): Unsubscribe {
-  let needsInitialState = true;
-  const emitState = ({ isConnected }: NetworkState): void => {
-    needsInitialState = false;
+  let pendingRead: Promise<NetworkState> | null = null;
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function cancelRead(): void {
+    pendingRead = null;
+    clearTimeout(pollTimer);
+  }
+
+  function emitState({ isConnected }: NetworkState): void {
+    cancelRead();
     // `isInternetReachable` is false on working networks that block Android's validation request.
-    onChange(isConnected !== false);
-  };
+    const hasNetwork = isConnected !== false;
+    if (!hasNetwork) pollTimer = setTimeout(readState, OFFLINE_POLL_INTERVAL_MS);
+    onChange(hasNetwork);
+  }
+
+  function readState(): void {
+    const read = getNetworkStateAsync();
+    pendingRead = read;
+    read.then((state) => read === pendingRead && emitState(state), console.warn);
+  }
+
   const subscription = addNetworkStateListener(emitState);
-  getNetworkStateAsync().then((state) => needsInitialState && emitState(state), console.warn);
+  readState();
   return () => {
-    needsInitialState = false;
+    cancelRead();
     subscription.remove();
   };
 }

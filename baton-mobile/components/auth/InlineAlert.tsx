@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -8,9 +9,7 @@ interface Props {
 }
 
 export function InlineAlert({ message }: Props): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View accessible role="alert" className="flex-row gap-2 rounded-xl bg-error-tint p-3">

@@ -39,10 +39,11 @@ function AppColumn({ children }: PropsWithChildren): ReactElement {
     <View className="flex-1 items-center bg-page">
       <View className="w-full max-w-2xl flex-1 overflow-hidden border-hairline md:border-x">
         <BottomSheetModalProvider>
-          {/* Android has no `aria-modal`, so TalkBack would otherwise reach behind a sheet. */}
+          {/* A native View ignores `aria-modal`, so screen readers would reach behind a sheet. */}
           <View
             className="flex-1"
             collapsable={false}
+            accessibilityElementsHidden={isSheetOpen}
             importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
           >
             {children}

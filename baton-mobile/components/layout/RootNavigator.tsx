@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Fragment, useEffect, type ReactElement } from 'react';
+import { useConnectionAnnouncement } from '../../hooks/useConnectionAnnouncement';
 import { useDeferredLink } from '../../hooks/useDeferredLink';
 import { useIsAdmin } from '../../hooks/useSession';
 import { useSessionStore } from '../../store/session.store';
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement {
   const isAdmin = useIsAdmin();
 
   useDeferredLink();
+  useConnectionAnnouncement();
   useEffect(() => hideSplashScreen(), []);
 
   return (

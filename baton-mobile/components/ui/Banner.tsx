@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM_COLOR } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -26,8 +27,9 @@ export function Banner({ title, body, avatarName, onPress, onDismiss }: Props): 
   const insets = useSafeAreaInsets();
   const handleTimeout = useEffectEvent(onDismiss);
 
+  useAnnouncement(`${title}. ${body}`);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
     const timer = setTimeout(() => handleTimeout(), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [title, body]);

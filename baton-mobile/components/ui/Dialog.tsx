@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useDialogQueue } from '../../hooks/useDialogQueue';
 import { Button } from './Button';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
@@ -34,12 +35,13 @@ export function Dialog({
   onDismiss,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const isPresented = useDialogQueue(isOpen);
 
   function handleDismiss(): void {
     if (!isBusy) (onDismiss ?? onCancel)();
   }
 
-  if (!isOpen) return null;
+  if (!isPresented) return null;
   return (
     <Modal
       aria-label={title}
@@ -55,6 +57,8 @@ export function Dialog({
             <Scrim onPress={handleDismiss} />
             <View
               className="w-full max-w-sm shrink gap-5 rounded-3xl border-hair border-hairline bg-surface p-5"
+              // A flattened view is not its children's native parent, so it would miss the gesture.
+              collapsable={false}
               onAccessibilityEscape={handleDismiss}
             >
               <ScrollView

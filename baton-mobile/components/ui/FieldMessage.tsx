@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from './Text';
 
 interface Props {
@@ -10,9 +10,7 @@ interface Props {
 
 /** The line below a form control: its error if it has one, otherwise its hint. */
 export function FieldMessage({ id, error, hint }: Props): ReactElement | null {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   if (!error && !hint) return null;
   return (

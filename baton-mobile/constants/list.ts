@@ -4,3 +4,6 @@ import { Platform } from 'react-native';
 export const LIST_KEYBOARD_PROPS = Platform.select({
   native: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const,
 });
+
+/** Within this scroll offset, a list scrolls to reveal a new first row. */
+export const AUTOSCROLL_THRESHOLD = 24;

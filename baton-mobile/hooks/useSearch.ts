@@ -1,13 +1,13 @@
 import type { SearchHit, TeamResults } from '@baton/core/commands/team';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { readAllCachedMessages } from '../services/message-cache.service';
-import { useConnectionStore } from '../store/connection.store';
 import { upsertConversations, useConversationStore } from '../store/conversation.store';
 import type { InboxListState } from '../store/inbox.store';
 import { runCommand } from '../sync/command.sync';
 import type { Session } from '../types/session';
 import { searchSavedConversations } from '../utils/saved-search';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useIsLive } from './useIsLive';
 import { useSession } from './useSession';
 
 const DEBOUNCE_MS = 250;
@@ -52,7 +52,7 @@ function getUniqueHits(pages: SearchPage[]): SearchHit[] {
 /** Searches the workspace, or the saved conversations while the connection is not live. */
 export function useSearch(typedQuery: string): SearchResult {
   const session = useSession();
-  const isLive = useConnectionStore((state) => state.status === 'live');
+  const isLive = useIsLive();
   const query = useDebouncedValue(typedQuery, DEBOUNCE_MS) ?? '';
   const search = useInfiniteQuery({
     queryKey: ['search', session.workspaceId, query, isLive],

@@ -25,7 +25,7 @@ async function saveTag(tagId: string | undefined, fields: TagFields): Promise<st
   return tagId;
 }
 
-export function useTagsQuery(): UseQueryResult<Tag[]> {
+export function useTags(): UseQueryResult<Tag[]> {
   const { workspaceId } = useSession();
   const isOffline = useIsOffline();
   const cachedTags = Object.values(useDirectoryStore((state) => state.tagsById));

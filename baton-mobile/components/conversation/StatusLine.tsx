@@ -1,8 +1,8 @@
 import type { Conversation } from '@baton/core/models/conversation';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useIsLive } from '../../hooks/useIsLive';
 import { usePresence } from '../../hooks/usePresence';
-import { useConnectionStore } from '../../store/connection.store';
 import { useDirectoryStore } from '../../store/directory.store';
 import { describePresence } from '../../utils/conversation-labels';
 import { TagChip } from '../ui/TagChip';
@@ -17,7 +17,7 @@ interface Props {
 /** The status, the presence and the tags on one scrolling line, so the header keeps its height. */
 export function StatusLine({ conversation, isReadOnly }: Props): ReactElement {
   const presence = usePresence(conversation.id);
-  const isLive = useConnectionStore((state) => state.status === 'live');
+  const isLive = useIsLive();
   const membersById = useDirectoryStore((state) => state.membersById);
   const tagsById = useDirectoryStore((state) => state.tagsById);
   const tags = conversation.tag_ids.flatMap((tagId) => tagsById[tagId] ?? []);

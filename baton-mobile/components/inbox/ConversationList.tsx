@@ -3,7 +3,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LIST_KEYBOARD_PROPS } from '../../constants/list';
+import { AUTOSCROLL_THRESHOLD, LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useDisplayedOrder } from '../../hooks/useDisplayedOrder';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -14,9 +14,6 @@ import { ConversationRow, type RowHandlers } from './ConversationRow';
 import { ListPlaceholder } from './ListPlaceholder';
 import { NextPageFooter } from './NextPageFooter';
 import { ESTIMATED_ROW_HEIGHT } from './RowLayout';
-
-/** Within this scroll offset, the list scrolls to reveal a new first row. */
-const TOP_THRESHOLD = 24;
 
 interface Props extends RowHandlers {
   filterName: InboxFilterName;
@@ -55,7 +52,7 @@ export function ConversationList({
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         maintainVisibleContentPosition={{
           data: true,
-          autoscrollToTopThreshold: TOP_THRESHOLD,
+          autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
           // Anchoring on a row that moved to the top would scroll the list there with it.
           shouldRestorePosition: (id) => !movedIds.has(id),
         }}

@@ -22,7 +22,6 @@ function TabChip({ tab, onSelect }: TabChipProps): ReactElement {
   });
   return (
     <Chip
-      role="tab"
       label={t(`inbox.tabs.${tab}`)}
       count={count}
       isSelected={isSelected}
@@ -33,13 +32,13 @@ function TabChip({ tab, onSelect }: TabChipProps): ReactElement {
 
 export function InboxTabs(): ReactElement {
   const { t } = useTranslation();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   // A phone displays at least half of the tabs, so one of the two ends reveals any tab.
   function revealTab(tab: InboxTab, animated: boolean): void {
     const isInFirstHalf = INBOX_TABS.indexOf(tab) < INBOX_TABS.length / 2;
-    if (isInFirstHalf) scrollView.current?.scrollTo({ x: 0, animated });
-    else scrollView.current?.scrollToEnd({ animated });
+    if (isInFirstHalf) scrollViewRef.current?.scrollTo({ x: 0, animated });
+    else scrollViewRef.current?.scrollToEnd({ animated });
   }
 
   function handleSelect(tab: InboxTab): void {
@@ -49,7 +48,7 @@ export function InboxTabs(): ReactElement {
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnectionStore } from '../../store/connection.store';
+import { useIsLive } from '../../hooks/useIsLive';
 import type { InboxListState } from '../../store/inbox.store';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -16,7 +16,7 @@ interface Props {
 /** The content of a list without rows. Only a server snapshot can establish that it is empty. */
 export function ListPlaceholder({ filterName, status, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  const isLive = useConnectionStore((state) => state.status === 'live');
+  const isLive = useIsLive();
 
   if (status === 'failed') return <ErrorState message={t('inbox.loadError')} onRetry={onRetry} />;
   if (status === 'loading') {

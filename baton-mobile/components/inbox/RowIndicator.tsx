@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { Spinner } from '../ui/Spinner';
+import { UnreadDot } from '../ui/UnreadDot';
 
 interface Props {
   conversationId: string;
@@ -17,12 +17,5 @@ export function RowIndicator({ conversationId, isUnread }: Props): ReactElement 
   const isStatusPending = useIsControlPending(conversationId, 'status');
 
   if (isModePending || isAssigneePending || isStatusPending) return <Spinner />;
-  if (!isUnread) return null;
-  return (
-    <View
-      role="img"
-      aria-label={t('inbox.row.unread')}
-      className="h-2.5 w-2.5 rounded-full bg-accent-fill"
-    />
-  );
+  return isUnread ? <UnreadDot label={t('inbox.row.unread')} /> : null;
 }

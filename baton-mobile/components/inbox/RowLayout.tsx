@@ -5,7 +5,7 @@ import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime } from '../../utils/time';
 import { Avatar } from '../ui/Avatar';
-import { Text } from '../ui/Text';
+import { RowTitle } from '../ui/RowTitle';
 import { RowBadges } from './RowBadges';
 
 export const ESTIMATED_ROW_HEIGHT = 99;
@@ -28,15 +28,11 @@ export function RowLayout({ conversation, title, indicator, children }: Props): 
     <View className="pointer-events-none flex-row items-start gap-3 border-hairline border-b-hair bg-surface px-4 py-3">
       <Avatar name={conversation.visitor_label} size={52} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1 text-left">
-            {title ?? conversation.visitor_label}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {formatRelativeTime(conversation.last_message_at, now)}
-          </Text>
-          {indicator}
-        </View>
+        <RowTitle
+          title={title ?? conversation.visitor_label}
+          timeLabel={formatRelativeTime(conversation.last_message_at, now)}
+          indicator={indicator}
+        />
         {children}
         <RowBadges conversation={conversation} now={now} />
       </View>

@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AUTOSCROLL_THRESHOLD } from '../../constants/list';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 import { useNotificationStore } from '../../store/notification.store';
@@ -13,8 +14,6 @@ import { Skeleton } from '../ui/Skeleton';
 import { NotificationRow } from './NotificationRow';
 
 const ESTIMATED_ROW_HEIGHT = 90;
-/** Within this scroll offset, the list scrolls to reveal a new first row. */
-const TOP_THRESHOLD = 24;
 
 export function NotificationList(): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +44,10 @@ export function NotificationList(): ReactElement {
         renderItem={({ item }) => <NotificationRow notification={item} />}
         recycleItems
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        maintainVisibleContentPosition={{ data: true, autoscrollToTopThreshold: TOP_THRESHOLD }}
+        maintainVisibleContentPosition={{
+          data: true,
+          autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
+        }}
         style={{ flex: 1 }}
         onEndReached={() => loadOlderNotifications(session)}
         ListFooterComponent={<NextPageFooter status={footerStatus} onLoad={handleRetry} />}

@@ -10,8 +10,10 @@ import { openConversation } from '../../lib/navigation';
 import { formatRelativeTime } from '../../utils/time';
 import { Avatar } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
+import { RowTitle } from '../ui/RowTitle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { UnreadDot } from '../ui/UnreadDot';
 
 type NotificationKind = NotificationType | 'assignment';
 
@@ -50,21 +52,11 @@ export function NotificationRow({ notification }: Props): ReactElement {
         </View>
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1 text-left">
-            {visitor_label}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {formatRelativeTime(notification.created_at, now)}
-          </Text>
-          {!isRead && (
-            <View
-              role="img"
-              aria-label={t('notifications.unread')}
-              className="h-2.5 w-2.5 rounded-full bg-accent"
-            />
-          )}
-        </View>
+        <RowTitle
+          title={visitor_label}
+          timeLabel={formatRelativeTime(notification.created_at, now)}
+          indicator={!isRead && <UnreadDot label={t('notifications.unread')} />}
+        />
         <Text variant="preview" weight="medium" numberOfLines={2}>
           {t(`notifications.kind.${kind}`, { actorName })}
         </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLive } from '../../hooks/useIsLive';
 import { showErrorToast } from '../../lib/toast';
-import { useConnectionStore } from '../../store/connection.store';
 import { useSettingsStore } from '../../store/settings.store';
 import { saveNotificationPrefs } from '../../sync/settings.sync';
 import { SettingsCard } from '../ui/SettingsCard';
@@ -18,7 +18,7 @@ const PREF_ROWS = [
 export function NotificationPrefsCard(): ReactElement {
   const { t } = useTranslation();
   const prefs = useSettingsStore((state) => state.notificationPrefs);
-  const isLive = useConnectionStore((state) => state.status === 'live');
+  const isLive = useIsLive();
 
   return (
     <SettingsCard title={t('settings.push.title')}>

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLive } from '../../hooks/useIsLive';
 import { useMember } from '../../hooks/useMember';
 import { useSession } from '../../hooks/useSession';
 import { showErrorToast } from '../../lib/toast';
-import { useConnectionStore } from '../../store/connection.store';
 import { setAvailability } from '../../sync/settings.sync';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
@@ -19,7 +19,7 @@ import { Touchable } from '../ui/Touchable';
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const member = useMember(useSession().memberId);
-  const isLive = useConnectionStore((state) => state.status === 'live');
+  const isLive = useIsLive();
   if (!member) return <Skeleton rowCount={2} />;
 
   return (

@@ -37,7 +37,7 @@ export function ProfileEditor({ member }: Props): ReactElement {
             icon="person-outline"
             autoCapitalize="words"
             autoComplete="name"
-            returnKeyType="done"
+            enterKeyHint="done"
             disabled={isDisabled}
             onSubmitEditing={submitForm}
           />

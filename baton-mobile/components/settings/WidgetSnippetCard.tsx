@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { copyText } from '../../lib/clipboard';
 import { getDependencies } from '../../lib/dependencies';
-import { showToast } from '../../lib/toast';
 import { Button } from '../ui/Button';
 import { SettingsCard } from '../ui/SettingsCard';
 import { Text } from '../ui/Text';
@@ -19,10 +18,11 @@ export function WidgetSnippetCard({ widgetKey }: Props): ReactElement {
   const { widgetScriptUrl } = getDependencies();
   const snippet = `<script src="${widgetScriptUrl}" data-widget-key="${widgetKey}" async></script>`;
 
-  async function copySnippet(): Promise<void> {
-    const isCopied = await setStringAsync(snippet).catch(() => false);
-    if (isCopied) showToast(t('workspace.widget.copied'));
-    else showToast(t('workspace.widget.copyError'), 'error');
+  function handleCopy(): void {
+    void copyText(snippet, {
+      successText: t('workspace.widget.copied'),
+      failureText: t('workspace.widget.copyError'),
+    });
   }
 
   return (
@@ -38,7 +38,7 @@ export function WidgetSnippetCard({ widgetKey }: Props): ReactElement {
           size="compact"
           icon="copy-outline"
           label={t('workspace.widget.copy')}
-          onPress={() => void copySnippet()}
+          onPress={handleCopy}
         />
       </View>
     </SettingsCard>

@@ -52,7 +52,7 @@ export function TagForm({ tag, onSaved, onCancel }: Props): ReactElement {
         label={t('tags.name')}
         icon="pricetag-outline"
         autoCapitalize="none"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
         disabled={isOffline}
       />

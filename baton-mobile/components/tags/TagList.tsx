@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useTagsQuery } from '../../hooks/useTags';
+import { useTags } from '../../hooks/useTags';
 import { getErrorMessage } from '../../lib/error-message';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -22,7 +22,7 @@ interface Props {
 export function TagList({ onEdit, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { data: tags, error, refetch } = useTagsQuery();
+  const { data: tags, error, refetch } = useTags();
 
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
   if (!tags) return <Skeleton />;

@@ -5,8 +5,8 @@ import { useSession } from '../../hooks/useSession';
 import { useTeamMutation, type TeamMutationName } from '../../hooks/useTeam';
 import { showErrorToast, showToast } from '../../lib/toast';
 import type { CommandFields } from '../../sync/command.sync';
+import { getMemberLabel } from '../../utils/member-name';
 import { Dialog } from '../ui/Dialog';
-import { getMemberLabel } from './member-label';
 
 interface Props {
   member: Member;

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
+import { getMemberLabel } from '../../utils/member-name';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { getMemberLabel } from './member-label';
 
 interface Props {
   member: Member;
@@ -30,7 +30,7 @@ export function MemberRow({ member, onPress }: Props): ReactElement {
   return (
     <Touchable
       aria-label={[title, roleLabel, subtitle, ...presenceLabels].join(', ')}
-      className="flex-row items-center gap-3 border-b-hair border-hairline py-3 pl-4 pr-3"
+      className="flex-row items-center gap-3 border-hairline border-b-hair py-3 pl-4 pr-3"
       onPress={onPress}
     >
       <Avatar name={member.display_name} imageUrl={member.avatar_url} presence={presence} />

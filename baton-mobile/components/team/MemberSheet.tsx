@@ -6,10 +6,10 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 import { useTeamMutation } from '../../hooks/useTeam';
 import { showErrorToast, showToast } from '../../lib/toast';
+import { getMemberLabel } from '../../utils/member-name';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
 import { DemoteSelfDialog, RemoveMemberDialog } from './MemberDialogs';
-import { getMemberLabel } from './member-label';
 import { RoleOptions } from './RoleOptions';
 
 type Confirmation = 'remove' | 'demoteSelf';
@@ -69,7 +69,7 @@ function MemberActions({ member, onClose, onConfirmationRequest }: ActionsProps)
         disabled={isDisabled}
         onChange={handleRoleChange}
       />
-      <View className="my-2 border-b-hair border-hairline" />
+      <View className="my-2 border-hairline border-b-hair" />
       {!hasAccess(member) && (
         <SheetRow
           icon="mail-outline"

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../hooks/useTeam';
 import { getErrorMessage } from '../../lib/error-message';
+import { getMemberLabel } from '../../utils/member-name';
 import { ErrorState } from '../ui/ErrorState';
 import { SettingsCard } from '../ui/SettingsCard';
 import { Skeleton } from '../ui/Skeleton';
 import { DeletionRequestRow } from './DeletionRequestRow';
-import { getMemberLabel } from './member-label';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 

@@ -5,27 +5,19 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
-  count?: number | string;
-  isSelected?: boolean;
-  role?: 'tab' | 'radio' | 'button';
-  disabled?: boolean;
+  count?: string;
+  isSelected: boolean;
   onPress: () => void;
 }
 
-export function Chip({
-  label,
-  count,
-  isSelected = false,
-  role = 'button',
-  ...props
-}: Props): ReactElement {
+/** One tab of a `tablist`. */
+export function Chip({ label, count, isSelected, onPress }: Props): ReactElement {
   return (
     <Touchable
-      role={role}
-      aria-selected={role === 'tab' ? isSelected : undefined}
-      aria-checked={role === 'radio' ? isSelected : undefined}
+      role="tab"
+      aria-selected={isSelected}
       className="min-h-11 min-w-11 justify-center"
-      {...props}
+      onPress={onPress}
     >
       <View
         className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border-hair px-3.5 py-1 ${isSelected ? 'border-accent-fill bg-accent-fill' : 'border-hairline bg-field'}`}

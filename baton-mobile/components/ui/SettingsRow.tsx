@@ -11,7 +11,6 @@ interface Props {
   icon: IconName;
   label: string;
   description?: string;
-  value?: string;
   /** A control or badge at the end of the row. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -24,7 +23,6 @@ export function SettingsRow({
   icon,
   label,
   description,
-  value,
   trailing,
   isDestructive,
   disabled,
@@ -42,11 +40,6 @@ export function SettingsRow({
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="secondary" numberOfLines={1} className="max-w-[40%]">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </>
   );

@@ -76,6 +76,12 @@ describe('a visitor’s profile', () => {
     expect(await readConversation()).toMatchObject({ visitor_label: 'Mara Olsen' });
   });
 
+  it('has no name or email address if both are sent blank', async () => {
+    const scenario = await createScenario();
+    const { id } = await scenario.workspace.createConversation({ name: ' ', email: ' ' });
+    expect(await readVisitor(scenario, id)).toMatchObject({ name: null, email: null });
+  });
+
   it('is not shared by two browsers that type the same email address', async () => {
     const scenario = await createScenario();
     const first = await scenario.workspace.createConversation({ email: 'mara@example.com' });

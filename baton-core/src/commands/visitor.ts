@@ -17,10 +17,15 @@ const pagesSchema = z
   .array(pageSchema)
   .max(MAX_PAGES_PER_UPLOAD, `One upload can hold at most ${MAX_PAGES_PER_UPLOAD} pages.`);
 
+const blankAsNullSchema = z
+  .string()
+  .trim()
+  .transform((text) => text || null);
+
 const visitorWrite = { widget_key: idSchema, client_id: idSchema };
 const contactFields = {
   name: createTextSchema('Your name', MAX_LENGTH.displayName).nullish(),
-  email: emailSchema.nullish(),
+  email: blankAsNullSchema.pipe(emailSchema.nullable()).nullish(),
 };
 
 export const visitorCommandSchema = z.discriminatedUnion('command', [

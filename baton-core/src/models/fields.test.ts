@@ -29,12 +29,29 @@ describe('an email address', () => {
     expect(emailSchema.parse(' Ana@Example.COM ')).toBe('ana@example.com');
   });
 
-  it.each(['ana', 'ana@example', 'a b@example.com', 'ana@example.com\nBcc: x@example.com'])(
-    'rejects %j',
+  it.each(["a.o'neil+shop@mail.example.co.uk", '-a-@my--shop.example', 'zoë@bücher.example'])(
+    'accepts %j',
     (email) => {
-      expect(emailSchema.safeParse(email).success).toBe(false);
+      expect(emailSchema.safeParse(email).success).toBe(true);
     },
   );
+
+  it.each([
+    'ana',
+    'ana@example',
+    'a b@example.com',
+    'ana@example.com\nBcc: x@example.com',
+    'a..b@example.com',
+    '.a@example.com',
+    'a.@example.com',
+    'a@example..com',
+    'a@-example.com',
+    'a@example-.com',
+    'a@example.-com',
+    'a@example.com-',
+  ])('rejects %j', (email) => {
+    expect(emailSchema.safeParse(email).success).toBe(false);
+  });
 });
 
 describe('a client id', () => {

@@ -35,6 +35,10 @@ describe('findMentions', () => {
     ]);
   });
 
+  it('stops scanning for a name after 256 code units', () => {
+    expect(findMentions(`@${'\u0301'.repeat(256)}Ben`, MEMBERS).memberIds).toEqual([]);
+  });
+
   it('resolves a shared name to the selected member', () => {
     expect(findMentions('@Ana', MEMBERS, ['anaLima']).spans).toMatchObject([
       { member_id: 'anaLima' },

@@ -12,6 +12,8 @@ export interface Mentions {
 
 // An `@` that follows an ASCII word character belongs to an email address.
 const MENTION_START_PATTERN = /(?<!\w)[@＠]/g;
+// Accents and repeated spaces fold to nothing, so a mismatch alone does not end the scan for a name.
+const MAX_NAME_CODE_UNITS = 256;
 
 /**
  * Finds each `@Name` in `body`, by full name or first name, ignoring case and accents.
@@ -65,7 +67,7 @@ function matchLongestName(
   const names = [...idsByName.keys()];
   let match = null;
   let end = start;
-  for (const character of body.slice(start)) {
+  for (const character of body.slice(start, start + MAX_NAME_CODE_UNITS)) {
     end += character.length;
     const candidate = foldName(body.slice(start, end));
     if (!names.some((name) => name.startsWith(candidate))) break;

@@ -2,6 +2,10 @@
 // Other combining marks, such as Indic vowel signs, distinguish words and are retained.
 const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u0591-\u05bd\u05c1\u05c2]|[\u064b-\u065f]|\u0640/g;
 
+// `normalize` takes quadratic time in the length of a run of combining marks, so a run is cut at 30,
+// the limit of Unicode's stream-safe format. U+FF9E and U+FF9F decompose to combining marks.
+const LONG_MARK_RUN_PATTERN = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
+
 // Letters that Unicode does not decompose, and the Greek final sigma.
 const BASE_LETTERS: Record<string, string> = {
   ø: 'o',
@@ -20,6 +24,7 @@ const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`
  */
 export function foldText(text: string): string {
   return text
+    .replace(LONG_MARK_RUN_PATTERN, '$1')
     .normalize('NFKD')
     .toLowerCase()
     .toUpperCase()

@@ -117,11 +117,14 @@ describe('an AI turn', () => {
     expect((await scenario.readBodies()).indexOf('It ships today.')).toBeGreaterThan(1);
   });
 
-  it('answers once when its job is delivered twice', async () => {
-    const { ai, runJobs, readBodies } = await createScenario();
-    const deliveries = Promise.all([runJobs('ai_turn'), runJobs('ai_turn')]);
-    (await ai.waitForRequest()).resolve('Once');
-    await deliveries;
+  it('answers once when two deliveries claim its job together', async () => {
+    const { runJobs, startAiTurn, readBodies, runBeforeNextCommit } = await createScenario();
+    let competingTurn: Awaited<ReturnType<typeof startAiTurn>> | undefined;
+    runBeforeNextCommit(async () => (competingTurn = await startAiTurn()));
+    // This delivery loses the claim, so it ends without a request to the AI.
+    await runJobs('ai_turn');
+    competingTurn?.request.resolve('Once');
+    await competingTurn?.completion;
     expect(await readBodies('ai')).toEqual(['Once']);
   });
 

@@ -1,6 +1,8 @@
 import { runSweep } from '@baton/backend/services/sweep.service';
 import { describe, expect, it } from 'vitest';
 import { createScenario } from '../support/conversation-scenario';
+import { getSortedOutcomes } from '../support/outcome';
+import { overlapNextTransactions } from '../support/transaction-order';
 
 const BOTH_ORDERS = [
   ['ana', 'ben'],
@@ -22,12 +24,13 @@ describe.each(['ai', 'human'] as const)('two takeovers of an unheld chat in %s m
   });
 
   it('has one winner when the transactions overlap', async () => {
-    const { ana, ben, target, readBodies } = await createScenario({ default_mode: mode });
-    const results = await Promise.allSettled([
+    const { context, ana, ben, target, readBodies } = await createScenario({ default_mode: mode });
+    overlapNextTransactions(context.db);
+    const outcomes = await getSortedOutcomes(
       ana.run('takeOver', target),
       ben.run('takeOver', target),
-    ]);
-    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+    );
+    expect(outcomes).toEqual(['ALREADY_TAKEN', 'OK']);
     expect((await readBodies()).filter((body) => body.startsWith('Taken over'))).toHaveLength(1);
   });
 });

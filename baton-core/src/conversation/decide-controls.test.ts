@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   buildAssign,
+  buildNote,
   buildReply,
   buildResolve,
   buildReturnToAi,
@@ -133,6 +134,18 @@ describe('status', () => {
       status: 'active',
       resolved_at: null,
     });
+  });
+
+  it.each([
+    ['a visitor message', 'refused', buildVisitorMessage()],
+    ['a colleague’s reply', 'changed', buildReply('ben')],
+    ['a note', 'changed', buildNote('ben')],
+    ['a system message', 'changed', buildAssign('ben')],
+  ])('after %s that was not seen, gives a resolve the outcome %s', (_, outcome, action) => {
+    const chat = createHeldChat();
+    const seenSeq = chat.conversation.seq;
+    chat.applyAction(action);
+    expect(chat.tryAction(buildResolve(seenSeq)).outcome).toBe(outcome);
   });
 
   it('never returns to new', () => {

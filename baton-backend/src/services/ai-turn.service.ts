@@ -1,6 +1,7 @@
 import type { Action } from '@baton/core/conversation/actions';
 import { isAiTurnPending } from '@baton/core/conversation/state';
 import { isRefusal, RefusalError } from '@baton/core/errors';
+import { warn } from 'firebase-functions/logger';
 import type { CompletionOptions } from '../clients/ai.client';
 import type { BackendContext } from '../context';
 import { buildAnswerPrompt } from '../prompts/answer.prompt';
@@ -62,6 +63,9 @@ async function generateAction(
     );
     return { type: 'aiAnswer', turn, promptSeq, canRestart, ...output };
   } catch (error: unknown) {
+    if (isRefusal(error, 'RATE_LIMITED')) {
+      warn('The workspace has reached AI_ANSWERS_PER_DAY.', { workspaceId: workspace.id });
+    }
     if (error instanceof RefusalError) return { type: 'aiFailure', turn };
     throw error;
   }

@@ -7,7 +7,11 @@ import {
 } from '../support/backend';
 import { getOutcome } from '../support/outcome';
 import { writeSubscription } from '../support/team-store';
-import { overlapNextTransactions, runBeforeNextTransaction } from '../support/transaction-order';
+import {
+  overlapNextTransactions,
+  runBeforeNextCommit,
+  runBeforeNextTransaction,
+} from '../support/transaction-order';
 
 const sendPush = vi.fn();
 const backend = createInProcessBackend({ pushSender: { sendPush } });
@@ -138,6 +142,18 @@ describe('a command that races with a removal', () => {
     expect(await getOutcome(takeOverAsOperator())).toBe('ACCESS_REMOVED');
   });
 
+  it.each(['reply', 'note'] as const)(
+    'has the member’s own %s refused if the removal commits first',
+    async (kind) => {
+      await admin.run('takeOver', { conversation_id });
+      runBeforeNextCommit(db, removeOperator);
+
+      const command = operator.run('sendMessage', { conversation_id, kind, body: 'Too late' });
+
+      expect(await getOutcome(command)).toBe('ACCESS_REMOVED');
+    },
+  );
+
   it('has its mention’s push dropped if it commits first', async () => {
     await writeSubscription(db, workspace.id, operator.id);
     runBeforeNextTransaction(db, mentionOperator);
@@ -149,7 +165,7 @@ describe('a command that races with a removal', () => {
   });
 
   it('has its mention ignored if the removal commits first', async () => {
-    await removeOperator();
+    runBeforeNextCommit(db, removeOperator);
 
     await mentionOperator();
 

@@ -4,7 +4,6 @@ import type { Message } from '@baton/core/models/message';
 import { visitorViewSchema, type VisitorView } from '@baton/core/models/visitor';
 import type { WorkspaceSettings } from '@baton/core/models/workspace';
 import { getWorkspaceCollectionPath } from '@baton/core/paths';
-import { vi } from 'vitest';
 import {
   createInProcessBackend,
   type InProcessBackend,
@@ -13,6 +12,7 @@ import {
   type InProcessWorkspace,
 } from './backend';
 import { ManualAiClient, type AiRequest } from './manual-ai';
+import { runBeforeNextCommit } from './transaction-order';
 
 export interface ConversationScenario extends InProcessBackend {
   ai: ManualAiClient;
@@ -64,12 +64,6 @@ export async function createScenario(
       const completion = backend.runJobs('ai_turn');
       return { request: await ai.waitForRequest(), completion };
     },
-    runBeforeNextCommit: (competingCommand) => {
-      const batch = context.db.batch();
-      vi.spyOn(context.db, 'batch').mockReturnValueOnce(batch);
-      vi.spyOn(batch, 'commit').mockImplementationOnce(() =>
-        competingCommand().then(() => batch.commit()),
-      );
-    },
+    runBeforeNextCommit: (competingCommand) => runBeforeNextCommit(context.db, competingCommand),
   };
 }

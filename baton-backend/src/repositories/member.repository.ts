@@ -1,5 +1,5 @@
-import { hasAccess, type Member } from '@baton/core/models/member';
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import { hasAccess, type Access, type Member } from '@baton/core/models/member';
+import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import { getCollection, getCollectionGroup, getMemberRef, getWorkspaceRef } from './references';
 import { readQuery, type Writer } from './unit-of-work';
 
@@ -34,9 +34,18 @@ export async function listActiveMembersByUid(db: Firestore, uid: string): Promis
 
 /** Stages `member` together with the access record that the security rules read. */
 export function writeMembership(db: Firestore, writer: Writer, member: Member): void {
-  const { id, workspace_id, user_id, role } = member;
-  const accessRef = getCollection(db.doc(`users/${user_id}`), 'access').doc(workspace_id);
+  const { id, workspace_id, role } = member;
+  const accessRef = getAccessRef(db, member);
   writer.set(getMemberRef(db, workspace_id, id), member);
   if (hasAccess(member)) writer.set(accessRef, { workspace_id, member_id: id, role });
   else writer.delete(accessRef);
+}
+
+/** Stages an update that changes nothing, and fails the commit if `member` has been removed. */
+export function stageAccessPrecondition(db: Firestore, writer: Writer, member: Member): void {
+  writer.update(getAccessRef(db, member), { workspace_id: member.workspace_id });
+}
+
+function getAccessRef(db: Firestore, { user_id, workspace_id }: Member): DocumentReference<Access> {
+  return getCollection(db.doc(`users/${user_id}`), 'access').doc(workspace_id);
 }

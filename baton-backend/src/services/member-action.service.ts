@@ -4,7 +4,7 @@ import { findMentions } from '@baton/core/conversation/mentions';
 import { RefusalError } from '@baton/core/errors';
 import { hasAccess, type Member } from '@baton/core/models/member';
 import type { BackendContext } from '../context';
-import { listMembersWithAccess } from '../repositories/member.repository';
+import { listMembersWithAccess, stageAccessPrecondition } from '../repositories/member.repository';
 import { getCollection, getMemberRef, getWorkspaceRef } from '../repositories/references';
 import { readDocuments, requireData, type UnitOfWork } from '../repositories/unit-of-work';
 import type { ActionRequest } from './conversation.service';
@@ -47,27 +47,21 @@ async function lockMembers(
 }
 
 async function createAction(
-  { db }: BackendContext,
-  { reader }: UnitOfWork,
+  context: BackendContext,
+  unit: UnitOfWork,
   actorId: string,
   command: ConversationCommand,
 ): Promise<MemberAction> {
   switch (command.command) {
-    case 'sendMessage': {
-      const { body, take_over, seen_seq } = command;
-      if (command.kind === 'reply') {
-        return {
-          type: 'reply',
-          actorId,
-          body,
-          shouldTakeOver: take_over ?? false,
-          seenSeq: seen_seq ?? null,
-        };
-      }
-      const members = await listMembersWithAccess(db, command.workspace_id);
-      const { memberIds, spans } = findMentions(body, members, command.mentions ?? []);
-      return { type: 'note', actorId, body, mentionIds: memberIds, mentionSpans: spans };
-    }
+    case 'sendMessage':
+      if (command.kind === 'note') return createNoteAction(context, unit, actorId, command);
+      return {
+        type: 'reply',
+        actorId,
+        body: command.body,
+        shouldTakeOver: command.take_over ?? false,
+        seenSeq: command.seen_seq ?? null,
+      };
     case 'takeOver':
     case 'returnToAi':
       return { type: command.command, actorId, epoch: command.epoch ?? null };
@@ -82,9 +76,24 @@ async function createAction(
       };
     case 'addTag':
     case 'removeTag': {
-      const tags = getCollection(getWorkspaceRef(db, command.workspace_id), 'tags');
-      const [tag] = await readDocuments(reader, tags.doc(command.tag_id));
+      const tags = getCollection(getWorkspaceRef(context.db, command.workspace_id), 'tags');
+      const [tag] = await readDocuments(unit.reader, tags.doc(command.tag_id));
       return { type: command.command, actorId, tag: requireData(tag, 'That tag was deleted.') };
     }
   }
+}
+
+async function createNoteAction(
+  { db }: BackendContext,
+  { writer }: UnitOfWork,
+  actorId: string,
+  { workspace_id, body, mentions }: TeamCommand<'sendMessage'>,
+): Promise<MemberAction> {
+  const members = await listMembersWithAccess(db, workspace_id);
+  const { memberIds, spans } = findMentions(body, members, mentions ?? []);
+  // A note takes no locks, and a mention that commits after an erasure is never anonymized.
+  for (const member of members.filter(({ id }) => memberIds.includes(id))) {
+    stageAccessPrecondition(db, writer, member);
+  }
+  return { type: 'note', actorId, body, mentionIds: memberIds, mentionSpans: spans };
 }

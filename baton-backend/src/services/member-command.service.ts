@@ -3,6 +3,7 @@ import { isUnread } from '@baton/core/conversation/state';
 import type { Conversation } from '@baton/core/models/conversation';
 import type { Member } from '@baton/core/models/member';
 import type { BackendContext } from '../context';
+import { stageAccessPrecondition } from '../repositories/member.repository';
 import { getReceiptRef, writeReceipt } from '../repositories/receipt.repository';
 import {
   getCollection,
@@ -81,6 +82,7 @@ async function stageCommand(
   if (change) {
     if (!unit.isTransaction && change.conversation.holder_id !== conversation.holder_id)
       return { conversation, requiresTransaction: true };
+    if (!unit.isTransaction) stageAccessPrecondition(context.db, unit.writer, actor);
     await Promise.all([
       stageChange(context, unit.writer, loaded, change),
       stageReadMarker(context, unit.writer, { actor, previous: conversation, change, isMessage }),

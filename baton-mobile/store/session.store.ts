@@ -16,6 +16,8 @@ interface SessionState {
   /** Null while signed out and until a workspace is chosen. */
   session: Session | null;
   signOutReason: SignOutReason | null;
+  /** Prefills the reset form. As a route parameter it would stay in a browser's history. */
+  passwordResetEmail: string;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
@@ -25,6 +27,7 @@ export const useSessionStore = create<SessionState>(() => ({
   joinStatus: 'idle',
   session: null,
   signOutReason: null,
+  passwordResetEmail: '',
 }));
 
 /** Throws `SessionEndedError` if no workspace is open. */

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSignInForm } from '../../hooks/useSignInForm';
+import { useSessionStore } from '../../store/session.store';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -16,7 +17,8 @@ export function SignInForm(): ReactElement {
     useSignInForm();
 
   function handleForgotPassword(): void {
-    router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
+    useSessionStore.setState({ passwordResetEmail: form.getValues('email') });
+    router.navigate('/forgot-password');
   }
 
   return (

@@ -1,7 +1,7 @@
 import { NO_OUTBOX_ENTRIES, useOutboxStore } from '../store/outbox.store';
 import { usePresenceStore } from '../store/presence.store';
 import type { Thread } from '../types/thread';
-import { hasNewerMessages } from '../utils/thread';
+import { findFirstUnreadSeq, hasNewerMessages } from '../utils/thread';
 import { buildThreadRows, type ThreadRow } from '../utils/thread-rows';
 import { useSession } from './useSession';
 
@@ -16,7 +16,7 @@ export function useThreadRows(conversationId: string, thread: Thread): ThreadRow
     outboxEntries: isOldRange ? NO_OUTBOX_ENTRIES : outboxEntries,
     ownMemberId: memberId,
     visitorSeenSeq,
-    firstUnreadSeq: thread.firstUnreadSeq,
+    firstUnreadSeq: findFirstUnreadSeq(thread),
     targetSeq: thread.targetSeq,
   });
 }

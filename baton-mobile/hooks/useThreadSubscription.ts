@@ -20,6 +20,11 @@ export function useThreadSubscription(conversationId: string, targetMessageId?: 
   const lastMessageTime = useThreadStore(
     (threads) => threads[conversationId]?.latestMessages.at(-1)?.created_at,
   );
+  // The "New messages" line needs the previous marker, which `markRead` overwrites.
+  const isMarkerLoaded = useThreadStore(
+    (threads) => threads[conversationId]?.initialReadAt !== undefined,
+  );
+  const canMarkRead = isVisible && isMarkerLoaded;
   // While connected, the server's first page may still replace the cached range.
   const canJump = status === 'live' || (status === 'cached' && !isConnected);
 
@@ -30,8 +35,8 @@ export function useThreadSubscription(conversationId: string, targetMessageId?: 
   }, [session, conversationId, isVisible, isConnected]);
 
   useEffect(() => {
-    if (isVisible && lastMessageTime !== undefined) markRead(conversationId, lastMessageTime);
-  }, [conversationId, isVisible, lastMessageTime]);
+    if (canMarkRead && lastMessageTime !== undefined) markRead(conversationId, lastMessageTime);
+  }, [conversationId, canMarkRead, lastMessageTime]);
 
   useEffect(() => {
     if (canJump && targetMessageId) void jumpToMessage(session, conversationId, targetMessageId);

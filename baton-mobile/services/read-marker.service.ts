@@ -9,9 +9,10 @@ import {
   setDoc,
   where,
   type CollectionReference,
+  type Query,
 } from 'firebase/firestore';
 import { getDependencies } from '../lib/dependencies';
-import { ignorePermissionDenied, listenToQuery } from '../lib/firestore';
+import { fetchQuery, ignorePermissionDenied, listenToQuery } from '../lib/firestore';
 import type { Session } from '../types/session';
 import type { Observer, Unsubscribe } from '../types/subscription';
 
@@ -23,17 +24,27 @@ function getMarkerCollection({ workspaceId, memberId }: Session): CollectionRefe
   return collection(getDependencies().db, path);
 }
 
+function createMarkerQuery(session: Session, conversationIds: string[]): Query {
+  return query(
+    getMarkerCollection(session),
+    where('conversation_id', 'in', conversationIds),
+    limit(MAX_MARKERS_PER_LISTENER),
+  );
+}
+
+export function fetchReadMarkers(
+  session: Session,
+  conversationIds: string[],
+): Promise<ReadMarker[]> {
+  return fetchQuery(createMarkerQuery(session, conversationIds), readMarkerSchema);
+}
+
 export function listenToReadMarkers(
   session: Session,
   conversationIds: string[],
   observer: Observer<ReadMarker[]>,
 ): Unsubscribe {
-  const markerQuery = query(
-    getMarkerCollection(session),
-    where('conversation_id', 'in', conversationIds),
-    limit(MAX_MARKERS_PER_LISTENER),
-  );
-  return listenToQuery(markerQuery, readMarkerSchema, observer);
+  return listenToQuery(createMarkerQuery(session, conversationIds), readMarkerSchema, observer);
 }
 
 export async function saveReadMarker(

@@ -9,7 +9,6 @@ import {
   MESSAGE_PAGE_SIZE,
 } from '../services/message.service';
 import { deleteStoreKey } from '../store/keyed-store';
-import { getLastReadAt } from '../store/read-marker.store';
 import { isCurrentSession } from '../store/session.store';
 import { getThread, updateThread, useThreadStore } from '../store/thread.store';
 import type { Session } from '../types/session';
@@ -25,6 +24,7 @@ import {
   hasOlderMessages,
   replaceRange,
 } from '../utils/thread';
+import { loadLastReadAt } from './read-marker.sync';
 
 /** A gap of at most this many messages is fetched at once. A larger one is paged in by scrolling. */
 const MAX_BACKFILL_COUNT = 200;
@@ -34,23 +34,22 @@ const JUMP_CONTEXT_COUNT = 20;
 
 /** Feeds one conversation's thread from the cache and the server until unsubscribed. */
 export function syncMessages(session: Session, conversationId: string): Unsubscribe {
-  const lastReadAt = getLastReadAt(conversationId);
   useThreadStore.setState({ [conversationId]: EMPTY_THREAD });
 
   function handleCachedPage(page: Message[]): void {
     if (page.length === 0 || getThread(conversationId)?.status === 'live') return;
-    updateThread(conversationId, (thread) =>
-      applyLatestPage(thread, page, { status: 'cached', lastReadAt }),
-    );
+    updateThread(conversationId, (thread) => applyLatestPage(thread, page, 'cached'));
   }
 
   function handleServerPage(page: Message[]): void {
-    updateThread(conversationId, (thread) =>
-      applyLatestPage(thread, page, { status: 'live', lastReadAt }),
-    );
+    updateThread(conversationId, (thread) => applyLatestPage(thread, page, 'live'));
     void writeCachedMessages(session, conversationId, page);
     backfillGap(session, conversationId);
     retryFailedPages(session, conversationId);
+  }
+
+  function handleReadMarker(initialReadAt: number | null): void {
+    updateThread(conversationId, (thread) => ({ ...thread, initialReadAt }));
   }
 
   function handleError(): void {
@@ -58,6 +57,7 @@ export function syncMessages(session: Session, conversationId: string): Unsubscr
     updateThread(conversationId, (thread) => ({ ...thread, status: 'failed' }));
   }
 
+  void loadLastReadAt(session, conversationId).then(handleReadMarker);
   void readCachedMessages(session, conversationId).then(handleCachedPage);
   const unsubscribe = listenToLatestMessages(session, conversationId, {
     onValue: handleServerPage,

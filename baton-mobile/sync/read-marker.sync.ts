@@ -1,13 +1,14 @@
 import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
 import type { ReadMarker } from '@baton/core/models/conversation';
 import {
+  fetchReadMarkers,
   listenToReadMarkers,
   MAX_MARKERS_PER_LISTENER,
   saveReadMarker,
 } from '../services/read-marker.service';
 import { selectFilterName, selectList, useInboxStore } from '../store/inbox.store';
 import { getLastReadAt, mergeReadMarkers, useReadMarkerStore } from '../store/read-marker.store';
-import { useSessionStore } from '../store/session.store';
+import { isCurrentSession, useSessionStore } from '../store/session.store';
 import type { Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
 import { BatchedSubscriptions } from '../utils/batched-subscriptions';
@@ -20,6 +21,18 @@ export function markRead(conversationId: string, time: number): void {
   if (!session || time <= (getLastReadAt(conversationId) ?? 0)) return;
   mergeReadMarkers({ [conversationId]: time });
   saveReadMarker(session, conversationId, time).catch(console.warn);
+}
+
+/** The later of the server's marker and this device's. Uses the latter if the request fails. */
+export async function loadLastReadAt(
+  session: Session,
+  conversationId: string,
+): Promise<number | null> {
+  const [marker] = await fetchReadMarkers(session, [conversationId]).catch(() => []);
+  if (marker && isCurrentSession(session)) {
+    mergeReadMarkers({ [conversationId]: marker.last_read_at });
+  }
+  return getLastReadAt(conversationId);
 }
 
 function getReadTimes(conversationIds: string[], markers: ReadMarker[]): ReadTimes {

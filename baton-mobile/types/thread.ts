@@ -15,8 +15,10 @@ export interface Thread {
   targetSeq: number | null;
   /** Messages after this `seq` arrived while the end of the list was off screen. */
   seenSeq: number;
-  /** The "New messages" line precedes this message. Fixed once the server has answered. */
-  firstUnreadSeq: number | null;
+  /** The newest `seq` when the conversation was opened. Fixed once the server has answered. */
+  initialSeq: number;
+  /** The read marker at that time. Null if there was none, and undefined while it loads. */
+  initialReadAt: number | null | undefined;
 }
 
 export type PageStatus = 'idle' | 'loading' | 'failed';

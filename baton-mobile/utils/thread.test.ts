@@ -7,16 +7,13 @@ import {
   applyPage,
   countUnseenMessages,
   EMPTY_THREAD,
+  findFirstUnreadSeq,
   hasNewerMessages,
   replaceRange,
 } from './thread';
 
-function applyServerPage(
-  thread: Thread,
-  page: Message[],
-  lastReadAt: number | null = null,
-): Thread {
-  return applyLatestPage(thread, page, { status: 'live', lastReadAt });
+function applyServerPage(thread: Thread, page: Message[]): Thread {
+  return applyLatestPage(thread, page, 'live');
 }
 
 function buildLiveThread(firstSeq: number, lastSeq: number): Thread {
@@ -47,10 +44,7 @@ describe('the displayed range', () => {
   });
 
   it('drops a cached range that does not reach the first server page', () => {
-    const cachedThread = applyLatestPage(EMPTY_THREAD, buildMessageRange(1, 5), {
-      status: 'cached',
-      lastReadAt: null,
-    });
+    const cachedThread = applyLatestPage(EMPTY_THREAD, buildMessageRange(1, 5), 'cached');
     const thread = applyServerPage(cachedThread, buildMessageRange(251, 300));
     expect(thread.messages).toEqual(buildMessageRange(251, 300));
   });
@@ -63,17 +57,26 @@ describe('the displayed range', () => {
 });
 
 describe('the first unread message', () => {
-  const lastReadAt = buildMessage(2).created_at;
+  const threadReadToSeq2 = { ...EMPTY_THREAD, initialReadAt: buildMessage(2).created_at };
 
   it('is the first one after the read marker', () => {
-    expect(applyServerPage(EMPTY_THREAD, buildMessageRange(1, 4), lastReadAt).firstUnreadSeq).toBe(
-      3,
-    );
+    const thread = applyServerPage(threadReadToSeq2, buildMessageRange(1, 4));
+    expect(findFirstUnreadSeq(thread)).toBe(3);
   });
 
   it('is not a message that arrives while the conversation is open', () => {
-    const thread = applyServerPage(EMPTY_THREAD, buildMessageRange(1, 2), lastReadAt);
-    expect(applyServerPage(thread, buildMessageRange(1, 3), lastReadAt).firstUnreadSeq).toBeNull();
+    const thread = applyServerPage(threadReadToSeq2, buildMessageRange(1, 2));
+    expect(findFirstUnreadSeq(applyServerPage(thread, buildMessageRange(1, 3)))).toBeNull();
+  });
+
+  it('is not the start of a page that follows other unread messages', () => {
+    const thread = applyServerPage(threadReadToSeq2, buildMessageRange(21, 70));
+    expect(findFirstUnreadSeq(thread)).toBeNull();
+  });
+
+  it('is found in an older page', () => {
+    const thread = applyServerPage(threadReadToSeq2, buildMessageRange(21, 70));
+    expect(findFirstUnreadSeq(applyPage(thread, buildMessageRange(1, 20)))).toBe(3);
   });
 });
 

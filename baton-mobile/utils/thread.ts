@@ -9,7 +9,8 @@ export const EMPTY_THREAD: Thread = {
   pageStatus: { older: 'idle', newer: 'idle' },
   targetSeq: null,
   seenSeq: 0,
-  firstUnreadSeq: null,
+  initialSeq: 0,
+  initialReadAt: undefined,
 };
 
 export function getFirstSeq(messages: Message[]): number {
@@ -70,7 +71,7 @@ export function replaceRange(
 export function applyLatestPage(
   thread: Thread,
   latestMessages: Message[],
-  { status, lastReadAt }: { status: 'cached' | 'live'; lastReadAt: number | null },
+  status: 'cached' | 'live',
 ): Thread {
   const updatedThread = applyPage({ ...thread, status, latestMessages }, latestMessages);
   if (thread.status === 'live') return updatedThread;
@@ -78,7 +79,7 @@ export function applyLatestPage(
   const openedThread = {
     ...updatedThread,
     seenSeq: getLastSeq(latestMessages),
-    firstUnreadSeq: findFirstUnreadSeq(latestMessages, lastReadAt),
+    initialSeq: getLastSeq(latestMessages),
   };
   // Dropping a stale cached range keeps the cost of opening a conversation at one page.
   return hasNewerMessages(openedThread)
@@ -86,11 +87,15 @@ export function applyLatestPage(
     : openedThread;
 }
 
-/** A conversation that was never opened has no boundary between read and unread messages. */
-function findFirstUnreadSeq(messages: Message[], lastReadAt: number | null): number | null {
-  if (lastReadAt === null) return null;
+/**
+ * The message that follows the "New messages" line. Null for a conversation that was never read,
+ * and while the last read message is outside the displayed range.
+ */
+export function findFirstUnreadSeq({ messages, initialSeq, initialReadAt }: Thread): number | null {
+  if (!initialReadAt || (messages[0]?.created_at ?? 0) > initialReadAt) return null;
   const firstUnread = messages.find(
-    (message) => message.created_at > lastReadAt && message.sender_type !== 'system',
+    ({ seq, created_at, sender_type }) =>
+      seq <= initialSeq && created_at > initialReadAt && sender_type !== 'system',
   );
   return firstUnread?.seq ?? null;
 }

@@ -1,10 +1,12 @@
+import { readMarkerSchema } from '@baton/core/models/conversation';
+import { getMemberCollectionPath } from '@baton/core/paths';
 import type { Locator } from '@playwright/test';
 import { getOrigin } from '../../dev/stack/stack';
 import { expect } from '../support/fixtures';
 import { appendVisitorMessages } from '../support/message-history';
 import { stack } from '../support/stack';
+import { readCollection } from '../support/store';
 import { test } from '../support/thread-fixtures';
-import { InboxPage } from './pages/inbox';
 
 test.use({ workspaceSettings: { default_mode: 'human' } });
 
@@ -64,15 +66,19 @@ test.describe('message text', () => {
   });
 });
 
-test('draws a line above the messages that arrived since the last visit', async ({
+test('draws a line above the messages that arrived since a visit on another device', async ({
+  workspace,
   conversation,
   openThread,
 }) => {
-  const thread = await openThread(conversation.id);
-  await thread.page.getByRole('button', { name: 'Back' }).click();
-  await expect(thread.list).toBeHidden();
+  const markersPath = getMemberCollectionPath(workspace.id, workspace.operator.id, 'read_markers');
+  const otherDevice = await openThread(conversation.id);
+  await expect.poll(() => readCollection(markersPath, readMarkerSchema)).toHaveLength(1);
+  await otherDevice.page.getByRole('button', { name: 'Back' }).click();
+  await expect(otherDevice.list).toBeHidden();
   await conversation.visitor.send('Any news?');
-  await new InboxPage(thread.page).openConversation('Mara Olsen');
+
+  const thread = await openThread(conversation.id);
 
   await expect(async () => {
     const dividerY = await getCenterY(thread.list.getByText('New messages'));

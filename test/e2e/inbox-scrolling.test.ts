@@ -4,6 +4,7 @@ import { expect } from '../support/fixtures';
 import { test } from '../support/link-fixtures';
 import { readConversation } from '../support/store';
 import { InboxPage } from './pages/inbox';
+import { ThreadPage } from './pages/thread';
 
 test.use({ workspaceSettings: { default_mode: 'human' } });
 
@@ -80,6 +81,25 @@ test('stays scrolled when the visible rows move to the top', async ({ workspace,
 
   await expect(inbox.getRow('Guest 16')).not.toBeInViewport();
   await expect(inbox.getRow('Guest 17')).toBeInViewport();
+});
+
+test('keeps its scroll position behind a conversation that moves to the top', async ({
+  workspace,
+  openApp,
+}) => {
+  await writeConversations(workspace.id, 30);
+  const inbox = new InboxPage(await openApp(workspace.operator));
+  const thread = new ThreadPage(inbox.page);
+  await inbox.scrollToRow('Guest 15');
+  await inbox.getRow('Guest 14').evaluate((row) => row.scrollIntoView());
+  await inbox.openConversation('Guest 15');
+  await thread.sendNote('Checked');
+  await expect(thread.getBubble('Checked')).toHaveAccessibleName(/Sent$/);
+
+  await inbox.page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(inbox.getRow('Guest 16')).toBeInViewport();
+  await expect(inbox.getRow('Guest 15')).not.toBeInViewport();
 });
 
 test('inserts a new chat only after the finger has lifted', async ({ workspace, openApp }) => {

@@ -1,5 +1,7 @@
 import type { Conversation } from '@baton/core/models/conversation';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useLayoutLock } from '../../hooks/useLayoutLock';
 import { selectFilterName, useInboxStore } from '../../store/inbox.store';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
@@ -9,7 +11,10 @@ import { QuickActionsSheet } from './QuickActionsSheet';
 
 export function InboxContent(): ReactElement {
   const filterName = useInboxStore(selectFilterName);
-  const [isLayoutLocked, layoutLock] = useLayoutLock(filterName);
+  const [isInteracting, layoutLock] = useLayoutLock(filterName);
+  // A covered screen has no layout on web, so reordering its list would lose the scroll position.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isLayoutLocked = isInteracting || isHidden;
   const [actionTarget, setActionTarget] = useState<Conversation | null>(null);
 
   return (

@@ -8,18 +8,39 @@ import {
   type Control,
 } from '../store/control.store';
 import { upsertConversations } from '../store/conversation.store';
+import { useSessionStore } from '../store/session.store';
 import type { Unsubscribe } from '../types/subscription';
 import { runCommand } from './command.sync';
 
-/** Calls `sendCommand` unless `control` is pending. Never rejects: a failure is shown to the user. */
+type SendCommand = () => Promise<{ conversation: Conversation }>;
+
+const lastCommandByConversationId = new Map<string, Promise<void>>();
+
+/**
+ * Calls `sendCommand` unless `control` is pending. A conversation's commands are sent one at a time,
+ * because concurrent ones contend for its lock and commit in any order.
+ */
 async function runControlCommand(
   conversation: Conversation,
   control: Control,
-  sendCommand: () => Promise<{ conversation: Conversation }>,
+  sendCommand: SendCommand,
 ): Promise<void> {
   if (selectIsControlPending(useControlStore.getState(), conversation.id, control)) return;
 
   const removePendingControl = addPendingControl(conversation.id, control);
+  const { session } = useSessionStore.getState();
+  const previousCommand = lastCommandByConversationId.get(conversation.id) ?? Promise.resolve();
+  const command = previousCommand.then(async () => {
+    if (useSessionStore.getState().session === session)
+      await applyCommand(conversation, sendCommand);
+  });
+  lastCommandByConversationId.set(conversation.id, command);
+  await command;
+  removePendingControl();
+}
+
+/** Never rejects: a failure is shown to the user. */
+async function applyCommand(conversation: Conversation, sendCommand: SendCommand): Promise<void> {
   try {
     const response = await sendCommand();
     upsertConversations([response.conversation]);
@@ -29,8 +50,6 @@ async function runControlCommand(
     } else {
       showErrorToast(error);
     }
-  } finally {
-    removePendingControl();
   }
 }
 
@@ -89,7 +108,10 @@ export function removeTag(conversation: Conversation, tagId: string): Promise<vo
   );
 }
 
-/** Commands have no listener, so this only resets the store when the session ends. */
+/** Commands have no listener, so this only resets their state when the session ends. */
 export function startControlSync(): Unsubscribe {
-  return () => useControlStore.setState(useControlStore.getInitialState());
+  return () => {
+    lastCommandByConversationId.clear();
+    useControlStore.setState(useControlStore.getInitialState());
+  };
 }

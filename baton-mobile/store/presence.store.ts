@@ -3,7 +3,7 @@ import { createKeyedStore } from './keyed-store';
 
 export const EMPTY_PRESENCE: PresenceSummary = {
   colleagues: [],
-  isVisitorOnline: false,
+  isVisitorOnline: null,
   isVisitorTyping: false,
   visitorSeenSeq: 0,
 };

@@ -56,6 +56,22 @@ describe('in a conversation', () => {
     expect(screen.getByRole('radio', { name: 'Human' })).toBeDisabled();
   });
 
+  it('names the holder of a conversation that still needs a human', async () => {
+    writeDocument(CONVERSATION_PATH, {
+      ...readDocument(CONVERSATION_PATH),
+      mode: 'human',
+      assignee_id: MEMBER.id,
+      holder_id: MEMBER.id,
+      needs_human: 'human_requested',
+      waiting_since: Date.now(),
+      updated_at: Date.now(),
+    });
+
+    await advanceTime(0);
+
+    expect(screen.getByText('You’re handling this')).toBeOnTheScreen();
+  });
+
   it('disables Return to AI for 500 ms after it replaces Take over', async () => {
     const takeover = { mode: 'human', holder_id: 'member-2', updated_at: Date.now() };
     writeDocument(CONVERSATION_PATH, { ...readDocument(CONVERSATION_PATH), ...takeover });

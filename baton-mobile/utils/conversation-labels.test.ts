@@ -36,6 +36,10 @@ describe('describeAssignee', () => {
 });
 
 describe('describePresence', () => {
+  it('is empty until the presence records have loaded', () => {
+    expect(describePresence({ colleagues: [], isVisitorOnline: null }, MEMBERS)).toBe('');
+  });
+
   it('prefers a colleague who types a reply to one who types a note', () => {
     const colleagues = [
       { memberId: 'ana', typing: 'note' as const },

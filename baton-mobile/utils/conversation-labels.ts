@@ -52,6 +52,7 @@ export function describePresence(
       otherCount: others.length,
     });
   }
+  if (isVisitorOnline === null) return '';
   return isVisitorOnline ? t('visitor.online') : t('visitor.offline');
 }
 

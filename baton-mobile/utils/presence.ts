@@ -10,7 +10,8 @@ interface ColleaguePresence {
 export interface PresenceSummary {
   /** The other members who have the conversation open, ordered by id. */
   colleagues: ColleaguePresence[];
-  isVisitorOnline: boolean;
+  /** Null until the presence records have loaded. */
+  isVisitorOnline: boolean | null;
   isVisitorTyping: boolean;
   visitorSeenSeq: number;
 }

@@ -17,11 +17,11 @@ interface Props {
   conversation: Conversation;
 }
 
-/** States who answers the visitor or why a human is needed, and when the AI takes it back. */
+/** States why a human is needed, who answers the visitor, and when the AI takes it back. */
 export function HolderStrip({ conversation }: Props): ReactElement {
   const autoReturnMinutes = useDirectoryStore((state) => state.workspace?.auto_return_minutes ?? 0);
   const autoReturnTime = getAutoReturnTime(conversation, autoReturnMinutes);
-  const { needs_human, waiting_since } = conversation;
+  const { holder_id, needs_human, waiting_since } = conversation;
   const isEscalated = needs_human !== null && waiting_since !== null;
 
   return (
@@ -29,11 +29,8 @@ export function HolderStrip({ conversation }: Props): ReactElement {
       className={`flex-row items-center border-hairline border-t-hair pl-4 ${isEscalated ? 'bg-note-tint' : 'bg-surface'}`}
     >
       <View className="flex-1 py-1">
-        {isEscalated ? (
-          <EscalationText reason={needs_human} waitingSince={waiting_since} />
-        ) : (
-          <HolderText conversation={conversation} />
-        )}
+        {isEscalated && <EscalationText reason={needs_human} waitingSince={waiting_since} />}
+        {(!isEscalated || holder_id !== null) && <HolderText conversation={conversation} />}
         {autoReturnTime !== null && <AutoReturnCountdown autoReturnTime={autoReturnTime} />}
       </View>
       <SummaryButton conversationId={conversation.id} />

@@ -12,7 +12,6 @@ import {
   getWorkspaceRef,
 } from '../repositories/references';
 import {
-  readDocuments,
   requireData,
   runInTransaction,
   runOptimistically,

@@ -22,7 +22,7 @@ await runScript(async (signal) => {
   const runningStack = await startStack(stack, { signal, isSeeded: true });
   try {
     signal.throwIfAborted();
-    printSummary(stack, options.app);
+    printSummary(stack, { hasApp: options.app, isLan: options.lan });
     await (options.app ? serveApp(stack, options.lan, signal) : once(signal, 'abort'));
   } finally {
     console.log('\nStopping…');
@@ -49,9 +49,10 @@ function serveApp(stack: Stack, isLan: boolean, signal: AbortSignal): Promise<vo
   });
 }
 
-function printSummary(stack: Stack, hasApp: boolean): void {
+function printSummary(stack: Stack, { hasApp, isLan }: { hasApp: boolean; isLan: boolean }): void {
   console.log('\nBaton is ready. Press Ctrl-C to stop it.\n');
   if (hasApp) console.log(`  App        ${getOrigin(stack, 'app')}`);
+  if (hasApp && isLan) console.log(`  Expo Go    exp://${stack.host}:${stack.ports.app}`);
   console.log(`  Demo shop  ${getOrigin(stack, 'shop')}`);
   console.log(`  Mailbox    ${getOrigin(stack, 'mailbox')}\n\nTest logins:\n`);
   for (const { purpose, email, password } of SEED_ACCOUNTS) {

@@ -1,11 +1,14 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AppProviders } from '../components/layout/AppProviders';
 import { Field } from '../components/ui/Field';
 import { Sheet } from '../components/ui/Sheet';
 import { useSheetDiscardGuard } from '../components/ui/SheetContext';
+
+// The library's mock has no portal.
+jest.unmock('@gorhom/bottom-sheet');
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
@@ -21,6 +24,7 @@ async function renderSheet({ isDirty }: { isDirty: boolean }): Promise<void> {
   render(
     <SafeAreaInsetsContext value={INSETS}>
       <AppProviders>
+        <Text>Tags</Text>
         <Sheet isOpen title="Rename" onClose={handleClose}>
           <NameForm isDirty={isDirty} />
         </Sheet>
@@ -59,4 +63,18 @@ test('the back button closes a sheet with unsaved changes only after confirmatio
   fireEvent.press(screen.getByText('Discard', { includeHiddenElements: true }));
 
   expect(handleClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet hides the screen behind it from VoiceOver and TalkBack', async () => {
+  await renderSheet({ isDirty: false });
+
+  const screenContainer = screen.UNSAFE_getByProps({
+    accessibilityElementsHidden: true,
+    importantForAccessibility: 'no-hide-descendants',
+    collapsable: false,
+  });
+
+  expect(
+    within(screenContainer).getByText('Tags', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });

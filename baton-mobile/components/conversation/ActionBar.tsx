@@ -3,6 +3,7 @@ import type { Conversation } from '@baton/core/models/conversation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { returnToAi } from '../../sync/control.sync';
@@ -19,63 +20,76 @@ interface Props {
   conversation: Conversation;
 }
 
+/** On a small phone the buttons are hidden while the keyboard is open, so that the thread fits. */
 export function ActionBar({ conversation }: Props): ReactElement {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const isModePending = useIsControlPending(conversation.id, 'mode');
-  const isAssigneePending = useIsControlPending(conversation.id, 'assignee');
-  const isStatusPending = useIsControlPending(conversation.id, 'status');
+  const isCompactHeight = useIsCompactHeight();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const sheetProps = { conversation, onClose: () => setOpenSheet(null) };
 
   return (
     <>
-      <View
-        role="toolbar"
-        aria-label={t('conversation.actions.label')}
-        className="flex-row flex-wrap items-center border-hairline border-t-hair bg-surface py-1.5 pl-3 pr-2"
-      >
-        <ModeButton conversation={conversation} />
-        {canTakeOver(conversation) && canReturnToAi(conversation) && (
-          <ActionBarItem
-            icon="sparkles-outline"
-            label={t('conversation.actions.returnToAi')}
-            shortLabel={t('conversation.actions.returnToAiShort')}
-            disabled={isOffline || isModePending}
-            onPress={() => void returnToAi(conversation)}
-          />
-        )}
-        <ActionBarItem
-          icon="person-add-outline"
-          label={t('conversation.actions.assign')}
-          isBusy={isAssigneePending}
-          disabled={isOffline}
-          onPress={() => setOpenSheet('assign')}
-        />
-        <ActionBarItem
-          icon="checkmark-circle-outline"
-          label={t('conversation.actions.status')}
-          isBusy={isStatusPending}
-          disabled={isOffline}
-          onPress={() => setOpenSheet('status')}
-        />
-        <ActionBarItem
-          icon="pricetag-outline"
-          label={t('conversation.actions.tags')}
-          disabled={isOffline}
-          onPress={() => setOpenSheet('tags')}
-        />
-        <ActionBarItem
-          icon="information-circle-outline"
-          label={t('visitor.title')}
-          disabled={isOffline}
-          onPress={() => setOpenSheet('visitor')}
-        />
-      </View>
+      {!isCompactHeight && <ActionButtons conversation={conversation} onOpenSheet={setOpenSheet} />}
       <AssignSheet isOpen={openSheet === 'assign'} {...sheetProps} />
       <StatusSheet isOpen={openSheet === 'status'} {...sheetProps} />
       <TagSheet isOpen={openSheet === 'tags'} {...sheetProps} />
       <VisitorSheet isOpen={openSheet === 'visitor'} {...sheetProps} />
     </>
+  );
+}
+
+interface ActionButtonsProps extends Props {
+  onOpenSheet: (sheetName: SheetName) => void;
+}
+
+function ActionButtons({ conversation, onOpenSheet }: ActionButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isModePending = useIsControlPending(conversation.id, 'mode');
+  const isAssigneePending = useIsControlPending(conversation.id, 'assignee');
+  const isStatusPending = useIsControlPending(conversation.id, 'status');
+
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('conversation.actions.label')}
+      className="flex-row flex-wrap items-center border-hairline border-t-hair bg-surface py-1.5 pl-3 pr-2"
+    >
+      <ModeButton conversation={conversation} />
+      {canTakeOver(conversation) && canReturnToAi(conversation) && (
+        <ActionBarItem
+          icon="sparkles-outline"
+          label={t('conversation.actions.returnToAi')}
+          shortLabel={t('conversation.actions.returnToAiShort')}
+          disabled={isOffline || isModePending}
+          onPress={() => void returnToAi(conversation)}
+        />
+      )}
+      <ActionBarItem
+        icon="person-add-outline"
+        label={t('conversation.actions.assign')}
+        isBusy={isAssigneePending}
+        disabled={isOffline}
+        onPress={() => onOpenSheet('assign')}
+      />
+      <ActionBarItem
+        icon="checkmark-circle-outline"
+        label={t('conversation.actions.status')}
+        isBusy={isStatusPending}
+        disabled={isOffline}
+        onPress={() => onOpenSheet('status')}
+      />
+      <ActionBarItem
+        icon="pricetag-outline"
+        label={t('conversation.actions.tags')}
+        disabled={isOffline}
+        onPress={() => onOpenSheet('tags')}
+      />
+      <ActionBarItem
+        icon="information-circle-outline"
+        label={t('visitor.title')}
+        disabled={isOffline}
+        onPress={() => onOpenSheet('visitor')}
+      />
+    </View>
   );
 }

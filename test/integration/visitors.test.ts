@@ -121,6 +121,13 @@ describe('starting a new conversation', () => {
     );
   });
 
+  it('refuses a reply in the previous one, which the visitor no longer sees', async () => {
+    const { ana, target } = await createRestartedScenario();
+    await expect(
+      ana.run('sendMessage', { ...target, kind: 'reply', body: 'Hello?', take_over: true }),
+    ).rejects.toThrow('The visitor has started a newer chat');
+  });
+
   it('keeps the visitor’s view when a member takes over the previous one', async () => {
     const { ana, target, newConversationId, readVisitorView } = await createRestartedScenario();
     await ana.run('takeOver', target);

@@ -1,7 +1,5 @@
-import { getNextUpdateTime } from '@baton/core/conversation/state';
-import type { Conversation } from '@baton/core/models/conversation';
-import type { DocumentSnapshot, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { requireData, runOptimistically, writeIfUnchanged, type Writer } from './unit-of-work';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { runOptimistically, type Writer } from './unit-of-work';
 
 export const BULK_PAGE_SIZE = 100;
 
@@ -20,15 +18,4 @@ export async function updateInPages<Model>(
       return docs[BULK_PAGE_SIZE - 1];
     });
   } while (cursor);
-}
-
-/** Stages a change that appends no message, which preserves the inbox order and unread state. */
-export function patchConversation(
-  writer: Writer,
-  snapshot: DocumentSnapshot<Conversation>,
-  fields: Partial<Conversation>,
-  now: number,
-): void {
-  const updated_at = getNextUpdateTime(requireData(snapshot), now);
-  writeIfUnchanged(writer, snapshot, { ...fields, updated_at });
 }

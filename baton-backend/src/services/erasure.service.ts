@@ -3,7 +3,8 @@ import { createPreview } from '@baton/core/conversation/preview';
 import type { Message } from '@baton/core/models/message';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
-import { patchConversation, updateInPages } from '../repositories/bulk-update';
+import { updateInPages } from '../repositories/bulk-update';
+import { patchConversation } from '../repositories/conversation.repository';
 import { getDeletionRequestRef } from '../repositories/deletion-request.repository';
 import { listMembersWithAccess, type MemberKey } from '../repositories/member.repository';
 import {

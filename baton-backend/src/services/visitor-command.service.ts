@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { VisitorCommand, VisitorResult } from '@baton/core/commands/visitor';
 import type { Action } from '@baton/core/conversation/actions';
-import { createConversation, getNextUpdateTime } from '@baton/core/conversation/state';
+import { createConversation } from '@baton/core/conversation/state';
 import { getVisitorLabel, type Visitor } from '@baton/core/models/visitor';
 import type { BackendContext } from '../context';
+import { patchConversation } from '../repositories/conversation.repository';
 import { writeReceipt } from '../repositories/receipt.repository';
 import { indexVisitor } from '../repositories/search.repository';
 import {
@@ -73,7 +74,7 @@ async function stageMessage(
 }
 
 async function startConversation(
-  { context, writer, caller, documents: { workspace, view } }: VisitorRequest,
+  { context, writer, caller, documents: { workspace, view, conversation } }: VisitorRequest,
   visitor: Visitor,
 ): Promise<LoadedConversation> {
   const counterRef = getCounterRef(
@@ -90,6 +91,8 @@ async function startConversation(
     visitor_uid: caller.uid,
     visitor_label: getVisitorLabel(visitor),
   };
+  if (conversation.exists)
+    patchConversation(writer, conversation, { is_superseded: true }, context.getTime());
   // Of two concurrent first messages, this precondition lets only one create a conversation.
   writeIfUnchanged(writer, view, {
     visitor_id: visitor.id,
@@ -131,10 +134,12 @@ function stageVisitorUpdate(
   });
   if (!command.name && !command.email) return;
   indexVisitor(context.db, writer, conversation, visitor);
-  writeIfUnchanged(writer, documents.conversation, {
-    visitor_label: getVisitorLabel(visitor),
-    updated_at: getNextUpdateTime(conversation, context.getTime()),
-  });
+  patchConversation(
+    writer,
+    documents.conversation,
+    { visitor_label: getVisitorLabel(visitor) },
+    context.getTime(),
+  );
 }
 
 async function stageAction(

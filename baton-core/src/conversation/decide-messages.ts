@@ -57,6 +57,10 @@ export function decideReply(
   { actorId, body, shouldTakeOver, seenSeq }: ActionOf<'reply'>,
 ): Decision {
   const { mode, holder_id, last_operator_reply: lastReply } = change.conversation;
+  if (change.conversation.is_superseded) {
+    const message = 'The visitor has started a newer chat and won’t see this one. Reply there.';
+    return refuseAction({ code: 'INVALID_INPUT', message });
+  }
   if (mode === 'ai' && !shouldTakeOver) return refuseAction({ code: 'AI_MODE' });
   if (shouldTakeOver && holder_id !== null && holder_id !== actorId) {
     return refuseAction({ code: 'ALREADY_TAKEN', holderId: holder_id });

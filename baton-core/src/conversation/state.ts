@@ -20,6 +20,7 @@ export function createConversation(
     assignee_id: null,
     holder_id: null,
     tag_ids: [],
+    is_superseded: false,
     epoch: 0,
     needs_human: null,
     waiting_since: null,

@@ -31,6 +31,8 @@ export const conversationSchema = z.object({
   /** The member who took over. May differ from `assignee_id`. Always null in AI mode. */
   holder_id: z.string().nullable(),
   tag_ids: z.array(z.string()),
+  /** True once the visitor has started a newer conversation. The widget no longer shows this one. */
+  is_superseded: z.boolean().default(false),
   /** Fencing token. Increments at each takeover, mode change, resolve and reopen. */
   epoch: z.int(),
   needs_human: escalationReasonSchema.nullable(),

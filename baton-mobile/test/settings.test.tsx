@@ -1,6 +1,6 @@
 import { PermissionStatus } from 'expo';
 import { getPermissionsAsync } from 'expo-notifications';
-import { screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchSignedInApp, openSettings, pressButton } from './support/app';
 

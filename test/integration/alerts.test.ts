@@ -1,6 +1,7 @@
 import { getCollection, getMemberRef } from '@baton/backend/repositories/references';
 import { isUnread } from '@baton/core/conversation/state';
 import { describe, expect, it, vi } from 'vitest';
+import { z } from 'zod';
 import { createScenario } from '../support/conversation-scenario';
 
 /** Ben has two devices, and no push is pending. */
@@ -37,16 +38,20 @@ describe('notifications', () => {
     expect(JSON.stringify(sendPush.mock.calls)).not.toContain('refund');
   });
 
+  it('gives each row a UUID', async () => {
+    const { mentionBen, readRows } = await createPushScenario();
+    await mentionBen();
+    expect((await readRows()).at(-1)?.id).toMatch(z.regexes.uuid());
+  });
+
   it('writes the row but sends no push when the pref is off', async () => {
     const { ben, memberRef, mentionBen, readRows, runJobs, sendPush } = await createPushScenario();
-    await getCollection(memberRef, 'prefs')
-      .doc('current')
-      .set({
-        member_id: ben.id,
-        new_conversations: true,
-        assigned_messages: true,
-        mentions: false,
-      });
+    await getCollection(memberRef, 'prefs').doc('current').set({
+      member_id: ben.id,
+      new_conversations: true,
+      assigned_messages: true,
+      mentions: false,
+    });
     await mentionBen();
     await runJobs('push');
     expect((await readRows()).at(-1)).toMatchObject({ type: 'mention', read: false });

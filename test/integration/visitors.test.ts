@@ -2,6 +2,7 @@ import { DEFAULT_RATE_LIMITS } from '@baton/backend/context';
 import { pageViewSchema, visitorSchema } from '@baton/core/models/visitor';
 import { getPageViewsPath, getWorkspaceCollectionPath } from '@baton/core/paths';
 import { describe, expect, it } from 'vitest';
+import { z } from 'zod';
 import { createScenario, type ConversationScenario } from '../support/conversation-scenario';
 
 const IP_ADDRESS = '203.0.113.7';
@@ -58,6 +59,29 @@ describe('a visitor’s profile', () => {
     expect((await readVisitor(scenario)).pageViews).toMatchObject([
       { url: 'https://shop.example/cart' },
     ]);
+  });
+
+  it('gives each page view a UUID', async () => {
+    const scenario = await createScenario();
+    await scenario.visitor.run('updateVisitor', { pages: [{ url: 'https://shop.example/' }] });
+    expect((await readVisitor(scenario)).pageViews).toMatchObject([
+      { id: expect.stringMatching(z.regexes.uuid()) },
+    ]);
+  });
+
+  it('keeps the order of page views from a browser whose clock is ahead', async () => {
+    const scenario = await createScenario();
+    const browserTime = scenario.context.getTime() + 3_600_000;
+    await scenario.visitor.run('updateVisitor', {
+      pages: [
+        { url: 'https://shop.example/', title: 'Home', viewed_at: browserTime },
+        { url: 'https://shop.example/cart', title: 'Cart', viewed_at: browserTime + 1000 },
+      ],
+    });
+    const { pageViews } = await readVisitor(scenario);
+    const getViewTime = (title: string) =>
+      Number(pageViews.find((pageView) => pageView.title === title)?.viewed_at);
+    expect(getViewTime('Cart')).toBeGreaterThan(getViewTime('Home'));
   });
 
   it.each([

@@ -5,6 +5,7 @@ import type { Conversation } from '@baton/core/models/conversation';
 import type { Workspace } from '@baton/core/models/workspace';
 import { getRecipientIds } from '@baton/core/notifications/eligibility';
 import type { BackendContext } from '../context';
+import { deriveUuid } from '../repositories/derive-uuid';
 import { enqueueJob } from '../repositories/job.repository';
 import { listMembersWithAccess } from '../repositories/member.repository';
 import { getCollection, getMemberRef } from '../repositories/references';
@@ -33,7 +34,7 @@ export async function stageAlert(
     : createPreview(message.event ? describeEventAnonymously(message.event) : message.body);
   const alertId = `${message.id}.${conversation.id}`;
   // One id per conversation collapses its `new_message` rows.
-  const rowId = type === 'new_message' ? `${type}.${conversation.id}` : alertId;
+  const rowId = deriveUuid(type === 'new_message' ? conversation.id : alertId);
 
   for (const memberId of recipientIds) {
     writer.set(

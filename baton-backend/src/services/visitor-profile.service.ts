@@ -3,6 +3,7 @@ import type { PageView, Visitor } from '@baton/core/models/visitor';
 import Bowser from 'bowser';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { deriveUuid } from '../repositories/derive-uuid';
 import { enqueueJob, type TaskOf } from '../repositories/job.repository';
 import { getCollection, getWorkspaceRef } from '../repositories/references';
 import { writeIfUnchanged, type Writer } from '../repositories/unit-of-work';
@@ -130,17 +131,20 @@ function createPageViews(
   { client_id, pages }: ProfileUpdate['command'],
   now: number,
 ): PageView[] {
-  return (pages ?? []).flatMap((page, index) => {
+  const uploadedPages = pages ?? [];
+  return uploadedPages.flatMap((page, index) => {
     const url = sanitizePageUrl(page.url);
     if (!url) return [];
+    // The browser's clock is not trusted. A separate bound for each page preserves their order.
+    const latestTime = now - (uploadedPages.length - 1 - index);
+    const reportedTime = Math.max(page.viewed_at ?? now, now - MAX_PAGE_AGE_MS);
     return {
-      id: `${client_id}.${index}`,
+      id: deriveUuid(`${visitorId}.${client_id}.${index}`),
       visitor_id: visitorId,
       url,
       title: page.title || null,
       referrer: sanitizePageUrl(page.referrer ?? ''),
-      // The browser's clock is not trusted.
-      viewed_at: Math.round(Math.min(now, Math.max(page.viewed_at ?? now, now - MAX_PAGE_AGE_MS))),
+      viewed_at: Math.round(Math.min(reportedTime, latestTime)),
     };
   });
 }

@@ -49,7 +49,7 @@ export const CONVERSATION_ID = 'conversation-1';
 export const VISITOR_NAME = 'Mara Olsen';
 export const VISITOR_QUESTION = 'Where is order 4417?';
 export const ACCESS_PATH = `${getAccessPath(MEMBER.user_id)}/${WORKSPACE.id}`;
-export const MEMBER_PATH = `${getWorkspaceCollectionPath(WORKSPACE.id, 'members')}/${MEMBER.id}`;
+const MEMBER_PATH = `${getWorkspaceCollectionPath(WORKSPACE.id, 'members')}/${MEMBER.id}`;
 export const CONVERSATION_PATH = `${getWorkspaceCollectionPath(WORKSPACE.id, 'conversations')}/${CONVERSATION_ID}`;
 
 /** Runs `action` through the real state machine and stores the result. */

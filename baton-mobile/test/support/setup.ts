@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { BinaryToTextEncoding } from 'node:crypto';
 import * as mockNodeCrypto from 'node:crypto';
 import 'react-native-gesture-handler/jestSetup';
+import { firestoreSdk as mockFirestoreSdk } from './fake-firestore';
 import { handleRequest, resetEndpoints } from './fake-server';
 import { seedWorkspace } from './fake-workspace';
 
@@ -20,10 +21,7 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('@gorhom/bott
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
-jest.mock(
-  'firebase/firestore',
-  () => jest.requireActual<{ firestoreSdk: object }>('./fake-firestore').firestoreSdk,
-);
+jest.mock('firebase/firestore', () => mockFirestoreSdk);
 
 jest.mock('expo-application', () => ({ applicationId: 'app.baton.inbox' }));
 jest.mock('expo-constants', () => ({

@@ -2,39 +2,22 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../types/subscription';
 
-const OFFLINE_POLL_INTERVAL_MS = 2000;
-
-/**
- * Emits the current state and then each change. It may repeat a value. While offline it also polls,
- * because Android can end on a stale "disconnected" event after it has frozen a background app.
- */
+/** Emits the current state and then each change. It may repeat a value. */
 export function listenToNetworkState(onChange: (hasNetwork: boolean) => void): Unsubscribe {
-  let pendingRead: Promise<NetworkState> | null = null;
-  let pollTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function cancelRead(): void {
-    pendingRead = null;
-    clearTimeout(pollTimer);
-  }
+  let isInitialReadObsolete = false;
 
   function emitState({ isConnected }: NetworkState): void {
-    cancelRead();
+    isInitialReadObsolete = true;
     // `isInternetReachable` is false on working networks that block Android's validation request.
-    const hasNetwork = isConnected !== false;
-    if (!hasNetwork) pollTimer = setTimeout(readState, OFFLINE_POLL_INTERVAL_MS);
-    onChange(hasNetwork);
-  }
-
-  function readState(): void {
-    const read = getNetworkStateAsync();
-    pendingRead = read;
-    read.then((state) => read === pendingRead && emitState(state), console.warn);
+    onChange(isConnected !== false);
   }
 
   const subscription = addNetworkStateListener(emitState);
-  readState();
+  getNetworkStateAsync().then((state) => {
+    if (!isInitialReadObsolete) emitState(state);
+  }, console.warn);
   return () => {
-    cancelRead();
+    isInitialReadObsolete = true;
     subscription.remove();
   };
 }

@@ -16,6 +16,8 @@ interface ConnectionMonitorOptions {
 /**
  * Derives the connection status and drives reconnection. The Firestore SDK reports neither a cut
  * nor a stalled connection promptly, so the monitor probes while the app is in the foreground.
+ * A reachable server overrides the device's network state, which can be stale on Android and
+ * ignores loopback.
  */
 export class ConnectionMonitor {
   private readonly options: ConnectionMonitorOptions;
@@ -69,7 +71,12 @@ export class ConnectionMonitor {
     this.trackAttempt(this.options.probeServer(), PROBE_TIMEOUT_MS);
   }
 
+  /** Without a network, the response may predate the disconnection and so proves nothing. */
   handleServerResponse(): void {
+    if (this.hasNetwork) this.markServerReachable();
+  }
+
+  private markServerReachable(): void {
     if (!this.isActive()) return;
     this.isServerReachable = true;
     this.retryCount = 0;
@@ -77,7 +84,7 @@ export class ConnectionMonitor {
     this.publishStatus();
   }
 
-  /** Restarts the backoff, and reconnects if the app is online and in the foreground. */
+  /** Restarts the backoff, and reconnects if the app is in the foreground. */
   private reconnectNow(): void {
     this.cancelPendingWork();
     this.retryCount = 0;
@@ -94,7 +101,8 @@ export class ConnectionMonitor {
     this.pendingAttempt = attempt;
     attempt.then(
       // A response that arrives after the timeout still proves that the connection works.
-      () => this.handleServerResponse(),
+      () =>
+        attempt === this.pendingAttempt ? this.markServerReachable() : this.handleServerResponse(),
       () => attempt === this.pendingAttempt && this.handleAttemptFailure(),
     );
   }
@@ -117,12 +125,12 @@ export class ConnectionMonitor {
   }
 
   private isActive(): boolean {
-    return this.isStarted && this.hasNetwork && this.isForeground;
+    return this.isStarted && this.isForeground;
   }
 
   private publishStatus(): void {
     const isLive = this.isServerReachable && !this.hasFailedListeners;
-    const onlineStatus = isLive ? 'live' : 'reconnecting';
-    this.options.onStatus(this.hasNetwork ? onlineStatus : 'offline');
+    const outageStatus = this.hasNetwork ? 'reconnecting' : 'offline';
+    this.options.onStatus(isLive ? 'live' : outageStatus);
   }
 }

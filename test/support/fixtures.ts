@@ -64,6 +64,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       errorLog.watchContext(context);
       const page = await context.newPage();
+      if (contextOptions.proxy) await reportNetworkAvailable(context);
       await beforeNavigation?.(page);
       await page.goto(url);
       return page;
@@ -86,5 +87,11 @@ export const test = baseTest.extend<Fixtures>({
       return openPage(url.href, options);
     }),
 });
+
+/** Chromium reports a machine that has only loopback as offline, unless its state is emulated. */
+async function reportNetworkAvailable(context: BrowserContext): Promise<void> {
+  await context.setOffline(true);
+  await context.setOffline(false);
+}
 
 export { expect };

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AUTOSCROLL_THRESHOLD } from '../../constants/list';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsLive } from '../../hooks/useIsLive';
 import { useSession } from '../../hooks/useSession';
 import { useNotificationStore } from '../../store/notification.store';
 import { loadNotifications, loadOlderNotifications } from '../../sync/notification.sync';
@@ -18,7 +18,7 @@ const ESTIMATED_ROW_HEIGHT = 90;
 export function NotificationList(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const isOffline = useIsOffline();
+  const isLive = useIsLive();
   const notifications = useNotificationStore((state) => state.notifications);
   const status = useNotificationStore((state) => state.listStatus);
   const handleRetry = (): void => loadNotifications(session);
@@ -28,14 +28,14 @@ export function NotificationList(): ReactElement {
   if (notifications.length === 0) {
     if (status === 'loaded')
       return <EmptyState icon="notifications-outline" message={t('notifications.empty')} />;
-    if (isOffline)
-      return <EmptyState icon="cloud-offline-outline" message={t('notifications.offline')} />;
     if (status === 'failed')
       return <ErrorState message={t('notifications.loadFailed')} onRetry={handleRetry} />;
+    if (!isLive)
+      return <EmptyState icon="cloud-offline-outline" message={t('notifications.offline')} />;
     return <Skeleton />;
   }
 
-  const footerStatus = status === 'loaded' || isOffline ? 'none' : status;
+  const footerStatus = status === 'loaded' || !isLive ? 'none' : status;
   return (
     <View role="region" aria-label={t('notifications.title')} className="flex-1">
       <LegendList

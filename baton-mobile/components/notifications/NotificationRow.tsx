@@ -7,6 +7,7 @@ import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
 import { useMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { openConversation } from '../../lib/navigation';
+import { useConversationStore } from '../../store/conversation.store';
 import { formatRelativeTime } from '../../utils/time';
 import { Avatar } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
@@ -37,7 +38,11 @@ export function NotificationRow({ notification }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow(RELATIVE_TIME_INTERVAL_MS);
   const actorName = useMember(notification.actor_id)?.display_name ?? FORMER_MEMBER_NAME;
-  const { conversation_id, message_id, visitor_label, preview, read: isRead } = notification;
+  const { conversation_id, message_id, preview, read: isRead } = notification;
+  // The visitor may have entered a name since the notification was written.
+  const visitorLabel = useConversationStore(
+    (state) => (state.conversationsById[conversation_id] ?? notification).visitor_label,
+  );
   const kind = getNotificationKind(notification);
 
   return (
@@ -46,14 +51,14 @@ export function NotificationRow({ notification }: Props): ReactElement {
       onPress={() => openConversation(conversation_id, message_id)}
     >
       <View>
-        <Avatar name={visitor_label} size={52} />
+        <Avatar name={visitorLabel} size={52} />
         <View className="absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full border-2 border-surface bg-accent-fill">
           <Icon name={KIND_ICONS[kind]} size={13} color="on-accent" />
         </View>
       </View>
       <View className="flex-1 gap-0.5">
         <RowTitle
-          title={visitor_label}
+          title={visitorLabel}
           timeLabel={formatRelativeTime(notification.created_at, now)}
           indicator={!isRead && <UnreadDot label={t('notifications.unread')} />}
         />

@@ -1,0 +1,52 @@
+import type { Notification } from '@baton/core/models/notification';
+import { getMemberCollectionPath } from '@baton/core/paths';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useConnectionStore } from '../store/connection.store';
+import { useNotificationStore } from '../store/notification.store';
+import { launchSignedInApp, layOutLists } from './support/app';
+import { writeDocument } from './support/fake-firestore';
+import { CONVERSATION_ID, MEMBER, VISITOR_NAME, VISITOR_QUESTION } from './support/fake-workspace';
+
+async function openNotifications(): Promise<void> {
+  await launchSignedInApp();
+  await userEvent.press(await screen.findByText('Notifications'));
+}
+
+it.each(['offline', 'reconnecting'] as const)(
+  'says that an unloaded list needs a connection while %s',
+  async (status) => {
+    await openNotifications();
+
+    act(() => {
+      useNotificationStore.setState({ listStatus: 'loading' });
+      useConnectionStore.setState({ status });
+    });
+
+    expect(screen.getByText('Notifications will load when you’re back online.')).toBeOnTheScreen();
+  },
+);
+
+it('shows a name that the visitor entered after the notification was written', async () => {
+  const notification: Notification = {
+    id: 'notification-1',
+    member_id: MEMBER.id,
+    conversation_id: CONVERSATION_ID,
+    message_id: 'question',
+    type: 'new_conversation',
+    read: false,
+    created_at: Date.now(),
+    visitor_label: 'Visitor 4BEE',
+    actor_id: null,
+    preview: VISITOR_QUESTION,
+  };
+  const collectionPath = getMemberCollectionPath(MEMBER.workspace_id, MEMBER.id, 'notifications');
+  writeDocument(`${collectionPath}/${notification.id}`, notification);
+
+  await openNotifications();
+  await layOutLists();
+
+  expect(await screen.findByRole('button', { name: /New conversation/ })).toHaveTextContent(
+    VISITOR_NAME,
+    { exact: false },
+  );
+});

@@ -1,24 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   getPermissionsAsync,
+  PermissionStatus,
   requestPermissionsAsync,
   type NotificationPermissionsStatus,
 } from 'expo-notifications';
 
+const HAS_REQUESTED_KEY = 'baton/has-requested-notifications';
+
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
-// Android reports the status `denied` before the first request, so `canAskAgain` decides.
-function parsePermission({
-  granted,
-  canAskAgain,
-}: NotificationPermissionsStatus): NotificationPermission {
+// Android reports `denied` with `canAskAgain` both before the first request and after one denial.
+function parsePermission(
+  { granted, status, canAskAgain }: NotificationPermissionsStatus,
+  hasRequested: boolean,
+): NotificationPermission {
   if (granted) return 'granted';
+  if (hasRequested && status === PermissionStatus.DENIED) return 'denied';
   return canAskAgain ? 'requestable' : 'denied';
 }
 
 export async function getNotificationPermission(): Promise<NotificationPermission> {
-  return parsePermission(await getPermissionsAsync());
+  const hasRequested = (await AsyncStorage.getItem(HAS_REQUESTED_KEY)) !== null;
+  return parsePermission(await getPermissionsAsync(), hasRequested);
 }
 
 export async function requestNotificationPermission(): Promise<NotificationPermission> {
-  return parsePermission(await requestPermissionsAsync());
+  await requestPermissionsAsync();
+  await AsyncStorage.setItem(HAS_REQUESTED_KEY, 'true');
+  return getNotificationPermission();
 }

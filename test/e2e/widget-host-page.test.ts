@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { findAccessibilityViolations } from '../support/accessibility';
 import {
   DESKTOP_CONTEXT_OPTIONS,
   FIRST_MESSAGE,
@@ -19,11 +19,6 @@ const HOSTILE_CSS = `
 `;
 
 test.use({ workspaceSettings: { default_mode: 'human' } });
-
-async function findAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }));
-}
 
 test('fills a phone’s screen', async ({ widget }) => {
   await widget.open();

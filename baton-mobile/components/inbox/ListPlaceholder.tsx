@@ -21,7 +21,7 @@ export function ListPlaceholder({ filterName, status, onRetry }: Props): ReactEl
   if (status === 'failed') return <ErrorState message={t('inbox.loadError')} onRetry={onRetry} />;
   if (status === 'loading') {
     return isLive ? (
-      <Skeleton />
+      <Skeleton rowCount={4} />
     ) : (
       <EmptyState icon="cloud-offline-outline" message={t('inbox.nothingSaved')} />
     );

@@ -2,9 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useFocusRestoration } from '../../hooks/useKeyboardFocus';
 import { useLoadAppearance } from '../../hooks/useLoadAppearance';
 import { i18n } from '../../lib/i18n';
 import { queryClient } from '../../lib/query-client';
@@ -35,16 +36,19 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement | nu
 /** Stacks screens, sheets and toasts in one column, centered in a wide window. */
 function AppColumn({ children }: PropsWithChildren): ReactElement {
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
+  useFocusRestoration(isSheetOpen);
+
   return (
     <View className="flex-1 items-center bg-page">
       <View className="w-full max-w-2xl flex-1 overflow-hidden border-hairline md:border-x">
         <BottomSheetModalProvider>
-          {/* A native View ignores `aria-modal`, so screen readers would reach behind a sheet. */}
+          {/* `aria-modal` alone lets screen readers and the Tab key reach behind a sheet. */}
           <View
             className="flex-1"
             collapsable={false}
             accessibilityElementsHidden={isSheetOpen}
             importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
+            {...Platform.select({ web: { inert: isSheetOpen } })}
           >
             {children}
           </View>

@@ -22,7 +22,7 @@ function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): R
       className="pointer-events-none max-w-[90%] flex-row items-center gap-2 rounded-2xl bg-primary px-4 py-3"
     >
       {type === 'error' && <Icon name="alert-circle-outline" size={20} color="surface" />}
-      <Text variant="preview" weight="medium" color="surface" className="shrink">
+      <Text variant="preview" weight="medium" color="surface" className="min-w-0 shrink">
         {text1}
       </Text>
     </View>
@@ -31,5 +31,13 @@ function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): R
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} swipeable={false} />;
+  // The default `type` would mount the library's own toast, an empty but focusable element.
+  return (
+    <Toast
+      type="info"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + TOP_OFFSET}
+      swipeable={false}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseRequest } from '../../hooks/useCloseRequest';
+import { useInitialFocus } from '../../hooks/useKeyboardFocus';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ export function SheetContent({ title, onCloseRequest, children }: Props): ReactE
   const insets = useSafeAreaInsets();
   const dialogId = useId();
   useCloseRequest(dialogId, onCloseRequest);
+  useInitialFocus(dialogId);
 
   return (
     <View
@@ -25,13 +27,14 @@ export function SheetContent({ title, onCloseRequest, children }: Props): ReactE
       role="dialog"
       aria-modal
       aria-label={title}
-      className="flex-1"
+      tabIndex={-1}
+      className="flex-1 web:outline-none"
       onAccessibilityEscape={onCloseRequest}
     >
       <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
         <View className="bg-surface">
           <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
-            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+            <Text role="heading" variant="heading" numberOfLines={2} className="min-w-0 flex-1">
               {title}
             </Text>
             <IconButton

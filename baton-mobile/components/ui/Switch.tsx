@@ -17,7 +17,8 @@ export function Switch({ label, onChange, ...props }: Props): ReactElement {
     <NativeSwitch
       aria-label={label}
       hitSlop={10}
-      className="self-center web:h-6"
+      // react-native-web ignores `hitSlop`, so its invisible input is enlarged instead.
+      className={`self-center web:[&>input]:-top-3 web:[&>input]:size-11 ${props.disabled ? 'web:opacity-40' : ''}`}
       thumbColor={colors['on-accent']}
       trackColor={{ true: colors['accent-fill'], false: colors.line }}
       onValueChange={onChange}

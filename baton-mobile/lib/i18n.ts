@@ -1,3 +1,4 @@
+import { isolateDirection } from '@baton/core/text/direction';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import controls from '../locales/en/controls.json';
@@ -20,6 +21,6 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
-  // React renders interpolated values as text, so HTML escaping would only corrupt them.
-  interpolation: { escapeValue: false },
+  // React renders values as text, so they need bidirectional isolation instead of HTML escaping.
+  interpolation: { escape: isolateDirection },
 });

@@ -21,6 +21,20 @@ describe('describeHolder', () => {
   ])('describes %o as "%s"', (fields, expected) => {
     expect(describeHolder(buildConversation('chat', 0, fields), MEMBERS, 'ana')).toBe(expected);
   });
+
+  const heldConversation = buildConversation('chat', 0, { mode: 'human', holder_id: 'holder' });
+
+  it('shortens a long name to its first word', () => {
+    const members = { holder: { display_name: 'Alexandria Featherstonehaugh-Montgomery' } };
+    expect(describeHolder(heldConversation, members, 'ana')).toBe('Alexandria is handling this');
+  });
+
+  it('keeps the sentence left-to-right around a right-to-left name', () => {
+    const members = { holder: { display_name: 'ليلى' } };
+    expect(describeHolder(heldConversation, members, 'ana')).toBe(
+      '\u200e\u2067ليلى\u2069 is handling this',
+    );
+  });
 });
 
 describe('describeAssignee', () => {

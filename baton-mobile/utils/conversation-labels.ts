@@ -1,14 +1,14 @@
 import type { Conversation } from '@baton/core/models/conversation';
-import { FORMER_MEMBER_NAME, type Member } from '@baton/core/models/member';
+import type { Member } from '@baton/core/models/member';
 import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
-import { getShortName } from './member-name';
+import { getInlineName, getShortName } from './member-name';
 import type { PresenceSummary } from './presence';
 
 type MembersById = Record<string, Pick<Member, 'display_name'>>;
 
 function getMemberName(membersById: MembersById, memberId: string): string {
-  return membersById[memberId]?.display_name ?? FORMER_MEMBER_NAME;
+  return getInlineName(membersById[memberId]?.display_name);
 }
 
 /** States who answers the visitor. */

@@ -2,6 +2,7 @@ import { FORMER_MEMBER_NAME } from '@baton/core/models/member';
 import type { DevicePushSubscription, PushPayload } from '@baton/core/models/notification';
 import { isPushEnabled } from '@baton/core/notifications/eligibility';
 import { SINGLETON_ID } from '@baton/core/paths';
+import { isolateDirection } from '@baton/core/text/direction';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import type { TaskOf } from '../repositories/job.repository';
@@ -44,7 +45,8 @@ async function completePayload(
   const actor = (await getMemberRef(db, workspace_id, actor_id).get()).data();
   const action =
     payload.type === 'mention' ? 'mentioned you in a note' : 'assigned this chat to you';
-  return { ...payload, body: `${actor?.display_name ?? FORMER_MEMBER_NAME} ${action}` };
+  const actorName = isolateDirection(actor?.display_name ?? FORMER_MEMBER_NAME);
+  return { ...payload, body: `${actorName} ${action}` };
 }
 
 async function listEligibleSubscriptions(

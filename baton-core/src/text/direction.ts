@@ -11,3 +11,11 @@ export function getTextDirection(text: string): TextDirection {
   const [character = ''] = STRONG_CHARACTER_PATTERN.exec(text) ?? [];
   return RTL_CHARACTER_PATTERN.test(character) ? 'rtl' : 'ltr';
 }
+
+/**
+ * Prepares `text` for insertion into a left-to-right sentence. Right-to-left text is wrapped in a
+ * left-to-right mark and a directional isolate, so that it cannot reorder the words around it.
+ */
+export function isolateDirection(text: string): string {
+  return getTextDirection(text) === 'rtl' ? `\u200e\u2067${text}\u2069` : text;
+}

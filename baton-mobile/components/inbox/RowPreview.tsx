@@ -34,7 +34,6 @@ export function RowPreview({ conversation, isUnread }: Props): ReactElement {
       weight={isUnread ? 'semibold' : 'regular'}
       color={isUnread ? 'primary' : 'secondary'}
       numberOfLines={1}
-      className="text-left"
     >
       {text}
     </Text>

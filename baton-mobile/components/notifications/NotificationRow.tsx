@@ -1,4 +1,3 @@
-import { FORMER_MEMBER_NAME } from '@baton/core/models/member';
 import type { Notification, NotificationType } from '@baton/core/models/notification';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { openConversation } from '../../lib/navigation';
 import { useConversationStore } from '../../store/conversation.store';
+import { getInlineName } from '../../utils/member-name';
 import { formatRelativeTime } from '../../utils/time';
 import { Avatar } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
@@ -37,7 +37,7 @@ interface Props {
 export function NotificationRow({ notification }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow(RELATIVE_TIME_INTERVAL_MS);
-  const actorName = useMember(notification.actor_id)?.display_name ?? FORMER_MEMBER_NAME;
+  const actorName = getInlineName(useMember(notification.actor_id)?.display_name);
   const { conversation_id, message_id, preview, read: isRead } = notification;
   // The visitor may have entered a name since the notification was written.
   const visitorLabel = useConversationStore(
@@ -66,7 +66,7 @@ export function NotificationRow({ notification }: Props): ReactElement {
           {t(`notifications.kind.${kind}`, { actorName })}
         </Text>
         {preview !== null && (
-          <Text variant="preview" color="secondary" numberOfLines={2} className="text-left">
+          <Text variant="preview" color="secondary" numberOfLines={2}>
             {preview}
           </Text>
         )}

@@ -26,7 +26,7 @@ export function SearchHitRow({ hit }: Props): ReactElement {
         {isTitleMatch ? (
           <RowPreview conversation={conversation} isUnread={false} />
         ) : (
-          <Text variant="preview" color="secondary" numberOfLines={2} className="text-left">
+          <Text variant="preview" color="secondary" numberOfLines={2}>
             {match}
           </Text>
         )}

@@ -44,7 +44,7 @@ export function Banner({ title, body, avatarName, onPress, onDismiss }: Props): 
           <Touchable className="flex-1 flex-row items-center gap-3 py-3 pl-3" onPress={onPress}>
             <Avatar name={avatarName} />
             <View className="flex-1">
-              <Text weight="semibold" numberOfLines={1} className="text-left">
+              <Text weight="semibold" numberOfLines={1}>
                 {title}
               </Text>
               <Text variant="preview" color="secondary" numberOfLines={2}>

@@ -13,7 +13,7 @@ interface Props {
 export function RowTitle({ title, timeLabel, indicator }: Props): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
-      <Text variant="label" numberOfLines={1} className="flex-1 text-left">
+      <Text variant="label" numberOfLines={1} className="flex-1">
         {title}
       </Text>
       <Text variant="caption" color="secondary">

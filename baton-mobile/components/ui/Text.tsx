@@ -33,6 +33,8 @@ const COLOR_CLASSES = {
 };
 export type TextColor = keyof typeof COLOR_CLASSES;
 
+const ALIGNMENT_CLASS_PATTERN = /\btext-(center|right)\b/;
+
 const IsNestedContext = createContext(false);
 
 interface Props extends TextProps {
@@ -42,12 +44,14 @@ interface Props extends TextProps {
 }
 
 /** Defaults to primary body text. A nested `Text` inherits each prop that it omits. */
-export function Text({ variant, color, weight, className, ...props }: Props): ReactElement {
+export function Text({ variant, color, weight, className = '', ...props }: Props): ReactElement {
   const isNested = use(IsNestedContext);
   const resolvedVariant = variant ?? (isNested ? undefined : 'body');
   const resolvedColor = color ?? (isNested ? undefined : 'primary');
   const resolvedWeight = weight ?? (resolvedVariant && VARIANTS[resolvedVariant].weight);
   const classNames = [
+    // Automatic alignment would move a right-to-left name to the far edge of its row.
+    !isNested && !ALIGNMENT_CLASS_PATTERN.test(className) && 'text-left',
     resolvedVariant && VARIANTS[resolvedVariant].sizeClass,
     resolvedColor && COLOR_CLASSES[resolvedColor],
     resolvedWeight && WEIGHT_CLASSES[resolvedWeight],

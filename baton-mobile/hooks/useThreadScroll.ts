@@ -28,6 +28,8 @@ interface Options {
 interface ThreadScroll {
   /** The row that the list opens at. Null for the end of the list. */
   initialIndex: number | null;
+  /** True once the list has displayed its initial position. */
+  isReady: boolean;
   isAtLatest: boolean;
   canFollowEnd: boolean;
   handleReady: () => void;
@@ -92,6 +94,7 @@ export function useThreadScroll({ conversationId, thread, rows, listRef }: Optio
 
   return {
     initialIndex,
+    isReady,
     isAtLatest,
     canFollowEnd: !isOldRange && position !== 'oldRangeEnd',
     handleReady,

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactElement, RefObject } from 'react';
+import { useDeferredValue, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -17,6 +17,7 @@ import { VisitorTypingBubble } from './VisitorTypingBubble';
 
 const ESTIMATED_ROW_HEIGHT = 64;
 const PAGE_STATUS_ROW_HEIGHT = 44;
+const DRAW_DISTANCE = 250;
 
 export interface MessageListProps {
   conversationId: string;
@@ -43,13 +44,22 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const rows = useThreadRows(conversationId, thread);
-  const { initialIndex, isAtLatest, canFollowEnd, handleReady, loadOlderPage, loadNewerPage } =
-    useThreadScroll({
-      conversationId,
-      thread,
-      rows,
-      listRef,
-    });
+  const {
+    initialIndex,
+    isReady,
+    isAtLatest,
+    canFollowEnd,
+    handleReady,
+    loadOlderPage,
+    loadNewerPage,
+  } = useThreadScroll({
+    conversationId,
+    thread,
+    rows,
+    listRef,
+  });
+  // The list is hidden until it has measured every row that it draws, so it starts with the fewest.
+  const drawDistance = useDeferredValue(isReady ? DRAW_DISTANCE : 0);
   const isOldRange = hasNewerMessages(thread);
 
   const footer = isOldRange ? (
@@ -73,6 +83,7 @@ export function MessageList({
         itemsAreEqual={shallow}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         estimatedHeaderSize={PAGE_STATUS_ROW_HEIGHT}
+        drawDistance={drawDistance}
         recycleItems
         alignItemsAtEnd
         initialScrollAtEnd={initialIndex === null}

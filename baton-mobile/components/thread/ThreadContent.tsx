@@ -15,8 +15,12 @@ export function ThreadContent(props: Props): ReactElement {
   const thread = useThreadStore((threads) => threads[props.conversationId] ?? EMPTY_THREAD);
   const outboxCount = useOutboxStore((outboxes) => outboxes[props.conversationId]?.length ?? 0);
 
-  if (thread.messages.length > 0 || outboxCount > 0) {
-    return <MessageList key={thread.rangeVersion} thread={thread} {...props} />;
+  const hasMessages = thread.messages.length > 0;
+  if (hasMessages || outboxCount > 0) {
+    // Prepending the first page to a list of outbox rows would render each visible row three times.
+    return (
+      <MessageList key={hasMessages ? thread.rangeVersion : 'outbox'} thread={thread} {...props} />
+    );
   }
   if (thread.status === 'failed') {
     return <ErrorState message={t('thread.loadFailed')} onRetry={retryFailedListeners} />;

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui/Icon';
 import { MAX_ALERT_COUNT } from '../../constants/inbox';
@@ -9,7 +10,8 @@ import { useThemeColors } from '../../hooks/useThemeColors';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
 import { formatCount } from '../../utils/inbox-rows';
 
-const TAB_BAR_HEIGHT = 56;
+const ICON_AREA_HEIGHT = 42;
+const LABEL_LINE_HEIGHT = 14;
 
 interface TabIconProps {
   name: 'chatbubbles' | 'notifications' | 'settings';
@@ -28,6 +30,7 @@ export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const unreadCount = useUnreadNotificationCount();
   const badgeLabel = formatCount(unreadCount, MAX_ALERT_COUNT);
 
@@ -38,17 +41,18 @@ export default function TabsLayout(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: ICON_AREA_HEIGHT + LABEL_LINE_HEIGHT * fontScale + insets.bottom },
         tabBarLabelStyle: {
           fontFamily: FONT_FAMILIES.medium,
           fontWeight: 'normal',
           fontSize: 11,
-          lineHeight: 14,
+          lineHeight: LABEL_LINE_HEIGHT,
         },
         tabBarBadgeStyle: {
           // Anchored at its start, so that a long count does not cover the icon.
           start: 16,
           end: 'auto',
+          height: 'auto',
           fontFamily: FONT_FAMILIES.semibold,
           fontSize: 11,
           color: colors['on-accent'],

@@ -52,44 +52,47 @@ function ActionButtons({ conversation, onOpenSheet }: ActionButtonsProps): React
     <View
       role="toolbar"
       aria-label={t('conversation.actions.label')}
-      className="flex-row flex-wrap items-center border-hairline border-t-hair bg-surface py-1.5 pl-3 pr-2"
+      className="flex-row flex-wrap items-center gap-1 border-hairline border-t-hair bg-surface py-1.5 pl-3 pr-2"
     >
       <ModeButton conversation={conversation} />
-      {canTakeOver(conversation) && canReturnToAi(conversation) && (
+      {/* With large text, the items wrap below the button together. */}
+      <View className="max-w-full grow-[3] flex-row flex-wrap justify-around">
+        {canTakeOver(conversation) && canReturnToAi(conversation) && (
+          <ActionBarItem
+            icon="sparkles-outline"
+            label={t('conversation.actions.returnToAi')}
+            shortLabel={t('conversation.actions.returnToAiShort')}
+            disabled={isOffline || isModePending}
+            onPress={() => void returnToAi(conversation)}
+          />
+        )}
         <ActionBarItem
-          icon="sparkles-outline"
-          label={t('conversation.actions.returnToAi')}
-          shortLabel={t('conversation.actions.returnToAiShort')}
-          disabled={isOffline || isModePending}
-          onPress={() => void returnToAi(conversation)}
+          icon="person-add-outline"
+          label={t('conversation.actions.assign')}
+          isBusy={isAssigneePending}
+          disabled={isOffline}
+          onPress={() => onOpenSheet('assign')}
         />
-      )}
-      <ActionBarItem
-        icon="person-add-outline"
-        label={t('conversation.actions.assign')}
-        isBusy={isAssigneePending}
-        disabled={isOffline}
-        onPress={() => onOpenSheet('assign')}
-      />
-      <ActionBarItem
-        icon="checkmark-circle-outline"
-        label={t('conversation.actions.status')}
-        isBusy={isStatusPending}
-        disabled={isOffline}
-        onPress={() => onOpenSheet('status')}
-      />
-      <ActionBarItem
-        icon="pricetag-outline"
-        label={t('conversation.actions.tags')}
-        disabled={isOffline}
-        onPress={() => onOpenSheet('tags')}
-      />
-      <ActionBarItem
-        icon="information-circle-outline"
-        label={t('visitor.title')}
-        disabled={isOffline}
-        onPress={() => onOpenSheet('visitor')}
-      />
+        <ActionBarItem
+          icon="checkmark-circle-outline"
+          label={t('conversation.actions.status')}
+          isBusy={isStatusPending}
+          disabled={isOffline}
+          onPress={() => onOpenSheet('status')}
+        />
+        <ActionBarItem
+          icon="pricetag-outline"
+          label={t('conversation.actions.tags')}
+          disabled={isOffline}
+          onPress={() => onOpenSheet('tags')}
+        />
+        <ActionBarItem
+          icon="information-circle-outline"
+          label={t('visitor.title')}
+          disabled={isOffline}
+          onPress={() => onOpenSheet('visitor')}
+        />
+      </View>
     </View>
   );
 }

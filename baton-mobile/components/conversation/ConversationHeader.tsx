@@ -24,7 +24,7 @@ export function ConversationHeader({ conversation, isReadOnly }: Props): ReactEl
   return (
     <HeaderSurface>
       <View role="banner" aria-label={t('conversation.headerLabel')}>
-        <View className="flex-row items-center pl-1">
+        <View className="flex-row items-center pl-1 pt-1">
           <BackButton />
           <Avatar
             name={conversation.visitor_label}
@@ -32,12 +32,7 @@ export function ConversationHeader({ conversation, isReadOnly }: Props): ReactEl
           />
           <View className="ml-2.5 flex-1">
             <View className="min-h-11 flex-row items-center gap-2 pr-3">
-              <Text
-                role="heading"
-                variant="label"
-                numberOfLines={1}
-                className="flex-1 pt-2 text-left"
-              >
+              <Text role="heading" variant="label" numberOfLines={1} className="flex-1 pt-2">
                 {conversation.visitor_label}
               </Text>
               {!isReadOnly && <ModeToggle conversation={conversation} />}

@@ -11,7 +11,6 @@ import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SettingsCard } from '../ui/SettingsCard';
-import { SettingsRow } from '../ui/SettingsRow';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -45,22 +44,23 @@ export function ProfileCard(): ReactElement {
         </View>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Touchable>
-      <SettingsRow
-        icon="pulse-outline"
-        label={t('settings.availability')}
-        trailing={
-          <SegmentedControl
-            label={t('settings.availability')}
-            options={[
-              { value: 'online', label: t('common.online'), color: 'success' },
-              { value: 'away', label: t('common.away'), color: 'note' },
-            ]}
-            value={member.availability}
-            disabled={!isLive}
-            onChange={(availability) => void setAvailability(availability).catch(showErrorToast)}
-          />
-        }
-      />
+      {/* Unlike a SettingsRow, this wraps its control below the label when the text is large. */}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-1">
+        <View className="min-h-11 flex-row items-center gap-3">
+          <Icon name="pulse-outline" />
+          <Text>{t('settings.availability')}</Text>
+        </View>
+        <SegmentedControl
+          label={t('settings.availability')}
+          options={[
+            { value: 'online', label: t('common.online'), color: 'success' },
+            { value: 'away', label: t('common.away'), color: 'note' },
+          ]}
+          value={member.availability}
+          disabled={!isLive}
+          onChange={(availability) => void setAvailability(availability).catch(showErrorToast)}
+        />
+      </View>
     </SettingsCard>
   );
 }

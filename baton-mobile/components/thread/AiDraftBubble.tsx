@@ -41,8 +41,8 @@ export function AiDraftBubble({ conversationId }: Props): ReactElement | null {
       ) : (
         <MessageText variant="ai" body={text} segments={[{ type: 'text', text }]} />
       )}
-      <View className="flex-row items-center justify-between gap-2 pb-1 pt-2">
-        <Text variant="caption" color="ai" className="shrink">
+      <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1 pt-2">
+        <Text variant="caption" color="ai">
           {t('thread.aiDraftHint')}
         </Text>
         <Button

@@ -88,7 +88,12 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'isOpen'>): ReactEl
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View className="pointer-events-none rounded-t-3xl bg-surface" style={style} />;
+  return (
+    <View
+      className="pointer-events-none rounded-t-3xl border-hairline border-t-hair bg-surface"
+      style={style}
+    />
+  );
 }
 
 function SheetHandle(): ReactElement {

@@ -28,25 +28,33 @@ export function SheetRow({
   isSelected = false,
   isDestructive,
   isBusy,
+  disabled,
   ...props
 }: Props): ReactElement {
   const selectionColor = isSelected ? 'accent' : 'primary';
   const color = isDestructive ? 'error' : selectionColor;
+  // The description says why a row is disabled, so it keeps its contrast.
+  const opacityClass = disabled && !isBusy ? 'opacity-40' : 'opacity-100';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       isBusy={isBusy}
+      disabled={disabled}
+      isDimmedWhenDisabled={false}
       className={`-mx-2 mb-0.5 min-h-[52px] flex-row items-center gap-3 rounded-xl px-2 py-2 ${isSelected ? 'bg-accent-tint' : 'bg-surface'}`}
       {...props}
     >
-      {leading ?? (icon && <Icon name={icon} color={color} />)}
+      <View className={opacityClass}>
+        {leading ?? (icon && <Icon name={icon} color={color} />)}
+      </View>
       <View className="flex-1">
         <Text
           variant="label"
           weight={isSelected ? 'semibold' : 'medium'}
           color={color}
           numberOfLines={2}
+          className={opacityClass}
         >
           {label}
         </Text>

@@ -18,8 +18,9 @@ export function PageViewRow({ pageView: { url, title, viewed_at } }: Props): Rea
       disabled={!isWebUrl(url)}
       onPress={() => openLink(url)}
     >
-      <View className="flex-row items-center gap-3">
-        <Text numberOfLines={2} className="flex-1">
+      {/* The time shares the line of a short title and wraps below a long one. */}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text numberOfLines={2} className="max-w-full">
           {title ?? formatUrl(url)}
         </Text>
         <Text variant="caption" color="secondary">

@@ -88,10 +88,9 @@ export const test = baseTest.extend<Fixtures>({
     }),
 });
 
-/** Chromium reports a machine that has only loopback as offline, unless its state is emulated. */
+/** A proxy simulates faults on a working network. With only loopback, Chromium would report none. */
 async function reportNetworkAvailable(context: BrowserContext): Promise<void> {
-  await context.setOffline(true);
-  await context.setOffline(false);
+  await context.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: true }));
 }
 
 export { expect };

@@ -55,5 +55,6 @@ async function writePackageFiles(dependencies: Record<string, string>): Promise<
     path.join(ROOT_DIRECTORY, 'package-lock.json'),
     path.join(OUTPUT_DIRECTORY, 'package-lock.json'),
   );
-  await execa`npm install --prefix ${OUTPUT_DIRECTORY} --package-lock-only --offline --no-audit`;
+  // `--offline` would fail: npm needs registry metadata for a dependency that the root does not hoist.
+  await execa`npm install --prefix ${OUTPUT_DIRECTORY} --package-lock-only --prefer-offline --no-audit`;
 }

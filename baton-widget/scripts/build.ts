@@ -9,7 +9,7 @@ try {
       console.warn(`${name} is not set in baton-widget/.env, so this widget cannot connect.`);
   }
   await buildWidget({
-    entryPath: resolve(import.meta.dirname, '../src/chat.entry.ts'),
+    chatEntryPath: resolve(import.meta.dirname, '../src/chat.entry.ts'),
     outputDirectory: resolve(import.meta.dirname, '../dist'),
     environment: settings,
   });

@@ -13,7 +13,7 @@ describe('the production widget', () => {
   beforeAll(async () => {
     outputDirectory = await mkdtemp(join(tmpdir(), 'baton-widget-'));
     await buildWidget({
-      entryPath: join(import.meta.dirname, '../src/chat.entry.ts'),
+      chatEntryPath: join(import.meta.dirname, '../src/chat.entry.ts'),
       outputDirectory,
       environment: parseSettings({
         FIREBASE_API_KEY: 'example-key',

@@ -9,7 +9,7 @@ const BROWSER_TARGETS = ['chrome114', 'firefox125', 'safari17'];
 
 export interface BundleOptions {
   /** The entry of `chat.js`: a module that exports `startChat`. */
-  entryPath: string;
+  chatEntryPath: string;
   outputDirectory: string;
   /** Values that replace `process.env.NAME` in the entry. */
   environment: Record<string, string>;
@@ -32,7 +32,7 @@ const stylesheetPlugin: Plugin = {
 
 /** Two builds, because the page script is a classic script and the lazy bundles are ES modules. */
 function createBuildOptions({
-  entryPath,
+  chatEntryPath,
   outputDirectory,
   environment,
 }: BundleOptions): BuildOptions[] {
@@ -53,7 +53,7 @@ function createBuildOptions({
     { ...sharedOptions, entryPoints: { widget: PAGE_ENTRY_PATH }, format: 'iife' },
     {
       ...sharedOptions,
-      entryPoints: { panel: PANEL_ENTRY_PATH, chat: entryPath },
+      entryPoints: { panel: PANEL_ENTRY_PATH, chat: chatEntryPath },
       format: 'esm',
       define,
     },

@@ -14,7 +14,7 @@ const WIDGET_KEY_COOKIE_PATTERN = /\bwidget_key=([\w-]+)/;
 export async function startShop(stack: Stack): Promise<Closeable> {
   const outputDirectory = resolveStackOutput(stack, 'widget');
   const bundler = await watchWidget({
-    entryPath: resolveFromRoot('dev/widget/chat.entry.ts'),
+    chatEntryPath: resolveFromRoot('dev/widget/chat.entry.ts'),
     outputDirectory,
     environment: { BATON_STACK: stack.name },
   });

@@ -4,6 +4,7 @@ import { doc, onSnapshot } from 'firebase/firestore';
 import { getOutbox, removeOutboxMessage } from '../store/outbox';
 import { INITIAL_CONVERSATION_STATE } from '../store/state';
 import type { Store } from '../store/store';
+import { combineCleanups, watchState } from '../subscriptions';
 import type { Unsubscribe } from '../types';
 import type { VisitorContext } from './context';
 import { signOutIfDeleted } from './firebase';
@@ -12,7 +13,6 @@ import { startPresenceSync } from './presence.sync';
 import { subscribeWithReconnect } from './reconnect';
 import { startReplyTypingSync } from './reply-typing.sync';
 import { startUnreadSync } from './unread.sync';
-import { combineCleanups, watchState } from '../subscriptions';
 
 /** Feeds the store from the visitor's view and from whichever conversation that view names. */
 export function startConversationSync(visitor: VisitorContext): Unsubscribe {
@@ -41,7 +41,7 @@ export function startConversationSync(visitor: VisitorContext): Unsubscribe {
   );
 }
 
-/** Forgets a chat that no longer exists on the server. The draft and unsent messages are kept. */
+/** Clears the state of a chat that the server has deleted. Retains the draft and unsent messages. */
 export function resetChat(store: Store): void {
   const { contact } = store.getState();
   store.persist({

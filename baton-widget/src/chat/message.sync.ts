@@ -12,9 +12,9 @@ import {
 import { getOutbox, removeOutboxMessage } from '../store/outbox';
 import type { ThreadMessage } from '../store/state';
 import type { Store } from '../store/store';
+import { watchState } from '../subscriptions';
 import type { Unsubscribe } from '../types';
 import { getCollection, type ConversationContext } from './context';
-import { watchState } from '../subscriptions';
 
 const MESSAGE_PAGE_SIZE = 50;
 

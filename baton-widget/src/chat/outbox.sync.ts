@@ -21,7 +21,7 @@ export function startOutboxSync(store: Store, runCommand: RunCommand): () => voi
     } catch (error: unknown) {
       const refusal = parseRefusal(error);
       if (refusal)
-        updateMessage(store, message.clientId, { deadline: 0, refusal: refusal.message });
+        updateMessage(store, message.clientId, { deadline: 0, refusalMessage: refusal.message });
       // Transport errors are retried until the deadline; `client_id` makes that idempotent.
       else await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
     }

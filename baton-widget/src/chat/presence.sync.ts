@@ -2,10 +2,10 @@ import type { Presence } from '@baton/core/models/activity';
 import { PRESENCE_HEARTBEAT_MS, TYPING_HEARTBEAT_MS } from '@baton/core/presence';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import type { State } from '../store/state';
+import { combineCleanups, watchState } from '../subscriptions';
 import type { Unsubscribe } from '../types';
 import { getCollection, type ConversationContext } from './context';
 import { getSeenSeq, isViewing } from './unread.sync';
-import { combineCleanups, watchState } from '../subscriptions';
 
 /** Publishes whether the visitor is viewing or typing, and the last message that they saw. */
 export function startPresenceSync(context: ConversationContext): Unsubscribe {

@@ -1,8 +1,8 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { combineCleanups, listenToEvent, watchState } from '../subscriptions';
 import type { Unsubscribe } from '../types';
 import type { VisitorContext } from './context';
 import { signOutIfDeleted } from './firebase';
-import { combineCleanups, listenToEvent, watchState } from '../subscriptions';
 
 const INITIAL_DELAY_MS = 1000;
 const MAX_DELAY_MS = 30_000;

@@ -2,9 +2,9 @@ import type { ReplyTyping } from '@baton/core/models/activity';
 import { TYPING_TTL_MS } from '@baton/core/presence';
 import { decodeTimestamps } from '@baton/core/timestamps';
 import { limit, onSnapshot, orderBy, query } from 'firebase/firestore';
+import { combineCleanups } from '../subscriptions';
 import type { Unsubscribe } from '../types';
 import { getCollection, type ConversationContext } from './context';
-import { combineCleanups } from '../subscriptions';
 
 /** Sets `isReplyTyping` until the newest typing record expires by the server's clock. */
 export function startReplyTypingSync(context: ConversationContext): Unsubscribe {

@@ -1,9 +1,9 @@
 import { onAuthStateChanged, signInAnonymously } from 'firebase/auth';
 import type { Store } from '../store/store';
+import { watchState } from '../subscriptions';
 import type { Unsubscribe } from '../types';
 import { resetChat, startConversationSync } from './conversation.sync';
 import { signOutIfDeleted, type Firebase } from './firebase';
-import { watchState } from '../subscriptions';
 
 export interface Session {
   /** Signs in anonymously, unless this browser already has a login. */

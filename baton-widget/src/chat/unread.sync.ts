@@ -1,7 +1,7 @@
 import type { State } from '../store/state';
+import { combineCleanups, watchState } from '../subscriptions';
 import type { Unsubscribe } from '../types';
 import type { ConversationContext } from './context';
-import { combineCleanups, watchState } from '../subscriptions';
 
 export function isViewing({ isOpen, isPageVisible, dismissedConversationId }: State): boolean {
   return isOpen && isPageVisible && dismissedConversationId === undefined;

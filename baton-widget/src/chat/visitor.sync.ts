@@ -2,9 +2,9 @@ import type { VisitorCommand } from '@baton/core/commands/visitor';
 import { createClientId } from '../client-id';
 import type { Contact, PendingPageView } from '../store/state';
 import type { Store } from '../store/store';
+import { watchState } from '../subscriptions';
 import type { RunCommand } from './commands';
 import { createSerialTask } from './serial-task';
-import { watchState } from '../subscriptions';
 
 /** Uploads contact details and page views, but only while a conversation exists. */
 export function startVisitorSync(store: Store, runCommand: RunCommand): void {

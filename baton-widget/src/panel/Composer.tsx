@@ -1,7 +1,7 @@
 import type { RefObject, VNode } from 'preact';
-import { validateMessage } from './validation';
 import { Icon } from './Icon';
 import type { ChatProps } from './props';
+import { validateMessage } from './validation';
 
 // Safari ends the composition before it dispatches the confirming Enter, with this key code.
 const IME_KEY_CODE = 229;

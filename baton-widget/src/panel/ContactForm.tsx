@@ -1,8 +1,8 @@
 import type { VNode } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
-import { validateEmail, validateName } from './validation';
 import type { Contact } from '../store/state';
 import type { Store } from '../store/store';
+import { validateEmail, validateName } from './validation';
 
 interface Props {
   values: Contact;

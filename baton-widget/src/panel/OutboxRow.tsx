@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
-import type { Actions } from './actions';
 import { getDelivery } from '../store/outbox';
 import type { OutboxMessage } from '../store/state';
+import type { Actions } from './actions';
 
 const DELIVERY_LABELS = { sending: 'Sending…', sent: 'Sent', failed: 'Not sent' };
 
@@ -21,7 +21,7 @@ export function OutboxRow({ message, actions }: Props): VNode {
       </div>
       {delivery === 'failed' && (
         <div class="failure">
-          <span role="alert">{message.refusal ?? 'Couldn’t connect.'}</span>
+          <span role="alert">{message.refusalMessage ?? 'Couldn’t connect.'}</span>
           <button onClick={() => actions.discardMessage(message)}>Discard</button>
           <button class="error" onClick={() => actions.retryMessage(message)}>
             Retry

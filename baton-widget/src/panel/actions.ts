@@ -18,7 +18,7 @@ export function createActions(store: Store, loadChat: () => Promise<Chat>): Acti
   function enqueueMessage(message: Omit<OutboxMessage, 'deadline'>): void {
     saveOutboxMessage(store, {
       ...message,
-      refusal: undefined,
+      refusalMessage: undefined,
       deadline: Date.now() + SEND_TIMEOUT_MS,
     });
     void loadChat().then((chat) => chat.flushOutbox());

@@ -13,7 +13,7 @@ export interface OutboxMessage {
   deadline: number;
   isAcknowledged?: boolean;
   /** The server's reason for refusing the message. */
-  refusal?: string;
+  refusalMessage?: string;
 }
 
 export interface PendingPageView {

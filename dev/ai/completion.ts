@@ -1,4 +1,5 @@
 import { ASSIST_INSTRUCTIONS } from '@baton/backend/prompts/assist.prompt';
+import { HANDOFF_MARKER } from '@baton/backend/prompts/output';
 import { z } from 'zod';
 import { suggestReply, summarizeTranscript } from './assist';
 import { AI_PHRASES } from './phrases';
@@ -10,8 +11,7 @@ const PAUSE_ID_PATTERN = /\bPAUSE-[0-9a-f]+\b/;
 
 const HANDOFF_PATTERN =
   /\b(speak|talk|chat) (to|with) (a |an )?(real )?(person|human|agent|someone)/i;
-const HANDOFF_ANSWER =
-  'Of course. I’m passing you to a teammate now. [[handoff]] The visitor asked for a person';
+const HANDOFF_ANSWER = `Of course. I’m passing you to a teammate now. ${HANDOFF_MARKER} The visitor asked for a person`;
 const SLOW_ANSWER =
   'Let me think this through properly. Start by checking the soil with a finger, then look at how much daylight the spot gets, and finally turn over a few leaves to check for pests. Most unhappy houseplants recover within a month once those three things are right.';
 

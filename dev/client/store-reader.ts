@@ -38,6 +38,12 @@ export class StoreReader {
     return conversation;
   };
 
+  readConversations = (workspaceId: string): Promise<Conversation[]> =>
+    this.readCollection(
+      getWorkspaceCollectionPath(workspaceId, 'conversations'),
+      conversationSchema,
+    );
+
   /** Returns the messages in `seq` order. */
   readMessages = async (workspaceId: string, conversationId: string): Promise<Message[]> => {
     const path = getConversationCollectionPath(workspaceId, conversationId, 'messages');

@@ -1,5 +1,5 @@
 import { renderPage } from '../http/page';
-import accounts from '../seed/accounts.json' with { type: 'json' };
+import { SEED_ACCOUNTS } from '../seed/accounts';
 
 const CHOOSER_STYLESHEET = `
   h1 { margin-bottom: 0; }
@@ -16,7 +16,7 @@ export function renderChooserPage(): string {
       <h1>Choose an account</h1>
       <small>This page stands in for Google during development. Close it to cancel.</small>
       <form method="post">
-        {accounts.map(({ email, purpose }) => (
+        {SEED_ACCOUNTS.map(({ email, purpose }) => (
           <button key={email} class="account outline" name="email" value={email}>
             {email} <small>{purpose}</small>
           </button>

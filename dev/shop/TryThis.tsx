@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 import { AI_PHRASES } from '../ai/phrases';
-import accounts from '../seed/accounts.json';
+import { SEED_ACCOUNTS } from '../seed/accounts';
 import { getOrigin, type Stack } from '../stack/stack';
 
 const PHRASE_EFFECTS = [
@@ -36,7 +36,7 @@ export function TryThis({ stack }: { stack: Stack }): VNode {
       </dl>
       <h3>Test logins</h3>
       <dl>
-        {accounts.map(({ purpose, email, password }) => (
+        {SEED_ACCOUNTS.map(({ purpose, email, password }) => (
           <>
             <dt>
               <code>{email}</code>

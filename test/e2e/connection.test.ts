@@ -73,7 +73,7 @@ test('starts with the saved inbox when the server is unreachable', async ({
   await inbox.selectTab('Mine');
   await expect(inbox.getUnreadDot('Mara Olsen')).toBeVisible();
 
-  link.cut();
+  link.disconnect();
   await inbox.page.reload();
 
   await expect(inbox.reconnectingBanner).toBeVisible();

@@ -67,7 +67,7 @@ test('shows cached messages after a restart with no connection', async ({
   link,
 }) => {
   const thread = await openThread(conversation.id, { proxy: link.proxy });
-  link.cut();
+  link.disconnect();
   await thread.page.reload();
 
   await expect(thread.getBubble('Where is my order?')).toBeVisible();
@@ -80,7 +80,7 @@ test('keeps an unsent message across a restart and sends it only on Retry', asyn
   readMemberBodies,
 }) => {
   const thread = await openThread(conversation.id, { proxy: link.proxy });
-  link.cut();
+  link.disconnect();
   await thread.sendReply(REPLY);
   await thread.page.reload();
   link.restore();
@@ -97,7 +97,7 @@ test('fails a message over a cut link and removes it on Discard', async ({
   link,
 }) => {
   const thread = await openThread(conversation.id, { proxy: link.proxy });
-  link.cut();
+  link.disconnect();
   await sendUntilTimeout(thread);
   await thread.list.getByRole('button', { name: 'Discard' }).click();
   await thread.answerDialog('Discard this message?', 'Discard');

@@ -3,13 +3,8 @@ import { expect } from '@playwright/test';
 import { AI_PHRASES } from '../../dev/ai/phrases';
 import { getAnswer } from '../../dev/ai/topics';
 import { createPausedAiQuestion } from '../support/ai';
-import { firestore } from '../support/store';
-import {
-  FIRST_MESSAGE,
-  readConversations,
-  readSingleConversation,
-  test,
-} from '../support/widget-fixtures';
+import { firestore, readConversations } from '../support/store';
+import { FIRST_MESSAGE, readSingleConversation, test } from '../support/widget-fixtures';
 
 test.describe('with the AI', () => {
   test('shows typing dots, then the whole answer labelled as AI', async ({ widget }) => {
@@ -119,7 +114,7 @@ test.describe('with the team', () => {
     await widget.sendMessage('A different question');
 
     await expect(widget.messages).toHaveCount(1);
-    const conversations = await readConversations(workspace);
+    const conversations = await readConversations(workspace.id);
     expect(conversations.map(({ status }) => status).sort()).toEqual(['new', 'resolved']);
   });
 

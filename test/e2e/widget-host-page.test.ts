@@ -1,11 +1,7 @@
 import { expect } from '@playwright/test';
 import { findAccessibilityViolations } from '../support/accessibility';
-import {
-  DESKTOP_CONTEXT_OPTIONS,
-  FIRST_MESSAGE,
-  readConversations,
-  test,
-} from '../support/widget-fixtures';
+import { readConversations } from '../support/store';
+import { DESKTOP_CONTEXT_OPTIONS, FIRST_MESSAGE, test } from '../support/widget-fixtures';
 
 const HOSTILE_CSS = `
   html { font-size: 40px; }
@@ -112,6 +108,6 @@ test.describe('on a desktop', () => {
 
     await widget.sendMessage('Hello from someone else');
 
-    expect(await readConversations(workspace)).toHaveLength(2);
+    expect(await readConversations(workspace.id)).toHaveLength(2);
   });
 });

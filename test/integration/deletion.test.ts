@@ -18,7 +18,8 @@ import {
   type InProcessWorkspace,
 } from '../support/backend';
 import { getOutcome } from '../support/outcome';
-import { readAllDocuments, readMember, writeSubscription } from '../support/team-store';
+import { writePushSubscription } from '../support/push';
+import { readAllDocuments, readMember } from '../support/team-store';
 
 let backend: InProcessBackend;
 let workspace: InProcessWorkspace;
@@ -35,8 +36,8 @@ async function createHistory(): Promise<string> {
   const { db, getTime } = backend.context;
   const { admin, operator } = workspace;
   const { id: conversation_id } = await workspace.createConversation();
-  await writeSubscription(db, workspace.id, member.id);
-  await writeSubscription(db, workspace.id, operator.id, {
+  await writePushSubscription(db, workspace.id, member.id);
+  await writePushSubscription(db, workspace.id, operator.id, {
     last_payload: `${member.name} mentioned you`,
   });
   await getCollection(getMemberRef(db, workspace.id, member.id), 'prefs')

@@ -6,7 +6,7 @@ import {
   type InProcessWorkspace,
 } from '../support/backend';
 import { getOutcome } from '../support/outcome';
-import { writeSubscription } from '../support/team-store';
+import { writePushSubscription } from '../support/push';
 import {
   overlapNextTransactions,
   runBeforeNextCommit,
@@ -155,7 +155,7 @@ describe('a command that races with a removal', () => {
   );
 
   it('has its mention’s push dropped if it commits first', async () => {
-    await writeSubscription(db, workspace.id, operator.id);
+    await writePushSubscription(db, workspace.id, operator.id);
     runBeforeNextTransaction(db, mentionOperator);
     await removeOperator();
 

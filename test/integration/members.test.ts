@@ -5,7 +5,8 @@ import {
   type InProcessWorkspace,
 } from '../support/backend';
 import { getOutcome, getSortedOutcomes } from '../support/outcome';
-import { readAccessRecords, readMembers, writeSubscription } from '../support/team-store';
+import { writePushSubscription } from '../support/push';
+import { readAccessRecords, readMembers } from '../support/team-store';
 import { overlapNextTransactions, runBeforeNextTransaction } from '../support/transaction-order';
 
 const backend = createInProcessBackend();
@@ -58,7 +59,7 @@ describe('removeMember', () => {
   });
 
   it('deletes the push subscriptions', async () => {
-    const subscriptionRef = await writeSubscription(db, workspace.id, operator.id);
+    const subscriptionRef = await writePushSubscription(db, workspace.id, operator.id);
 
     await removeMember(admin, operator);
 

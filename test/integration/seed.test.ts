@@ -1,4 +1,4 @@
-import { conversationSchema, type Conversation } from '@baton/core/models/conversation';
+import type { Conversation } from '@baton/core/models/conversation';
 import type { Message } from '@baton/core/models/message';
 import { visitorSchema } from '@baton/core/models/visitor';
 import { workspaceSchema } from '@baton/core/models/workspace';
@@ -21,10 +21,7 @@ describe('the seed', () => {
     await seedProject(context, 'https://shop.example');
     const workspaces = await store.readCollection(WORKSPACES_PATH, workspaceSchema);
     workspaceId = workspaces.find(({ name }) => name === SHOP_WORKSPACE.name)!.id;
-    conversations = await store.readCollection(
-      getWorkspaceCollectionPath(workspaceId, 'conversations'),
-      conversationSchema,
-    );
+    conversations = await store.readConversations(workspaceId);
     messages = (
       await Promise.all(conversations.map(({ id }) => store.readMessages(workspaceId, id)))
     ).flat();

@@ -1,6 +1,5 @@
 import { BULK_PAGE_SIZE } from '@baton/backend/repositories/bulk-update';
 import { getConversationRef } from '@baton/backend/repositories/references';
-import { conversationSchema } from '@baton/core/models/conversation';
 import { tagSchema } from '@baton/core/models/tag';
 import { getWorkspaceCollectionPath } from '@baton/core/paths';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -152,8 +151,7 @@ describe('a conversation’s tags', () => {
     await deleteTag(vipTagId);
     await backend.runJobs('detach_tag');
 
-    const path = getWorkspaceCollectionPath(workspace.id, 'conversations');
-    const conversations = await backend.store.readCollection(path, conversationSchema);
+    const conversations = await backend.store.readConversations(workspace.id);
     expect(conversations.flatMap(({ tag_ids }) => tag_ids)).toEqual([]);
   });
 });

@@ -77,7 +77,7 @@ export function createOperatorClient(
     const { conversationId } = random.drawItem(
       visitorMessages.slice(-CONTENDED_CONVERSATION_COUNT),
     );
-    let seen: Conversation | undefined;
+    let lastSeenConversation: Conversation | undefined;
     for (let index = 0; index < COMMANDS_PER_OPERATOR_ROUND; index += 1) {
       const client_id = `${sender}-${++commandCount}`;
       const [command, fields] = drawCommand(environment, random, client_id);
@@ -85,8 +85,8 @@ export function createOperatorClient(
         ...fields,
         client_id,
         conversation_id: conversationId,
-        epoch: seen?.epoch,
-        seen_seq: seen?.seq,
+        epoch: lastSeenConversation?.epoch,
+        seen_seq: lastSeenConversation?.seq,
       };
       const response = await faults.sendCommand(() =>
         createTeamCommandRunner({ stack: pool.selectStack(), user }, workspace.id)(
@@ -94,7 +94,7 @@ export function createOperatorClient(
           request,
         ),
       );
-      seen = response?.conversation;
+      lastSeenConversation = response?.conversation;
       if (response && fields.body)
         acknowledgedMessages.push({ sender, id: client_id, body: fields.body, conversationId });
     }

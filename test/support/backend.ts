@@ -9,13 +9,13 @@ import {
   createInProcessTeamRunner,
   createInProcessVisitorRunner,
 } from '../../dev/client/in-process-commands';
+import { StoreReader } from '../../dev/client/store-reader';
 import { createDevContext } from '../../dev/functions/context';
 import { createLogin, writeMember, writeWorkspace } from '../../dev/seed/records';
 import { connectAdminApp } from '../../dev/stack/admin-app';
 import { createUniqueEmail } from './accounts';
 import { createProjectId } from './project-ids';
 import { stack } from './stack';
-import { StoreReader } from '../../dev/client/store-reader';
 import {
   addDefaultMembers,
   startConversation,

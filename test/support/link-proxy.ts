@@ -12,9 +12,9 @@ export class LinkProxy {
   readonly #server = createServer((incoming, response) => this.#forwardRequest(incoming, response));
   /** The backend responses in progress. Data for any other response is discarded. */
   readonly #openResponses = new Set<ServerResponse>();
-  readonly #heldTransfers: (() => void)[] = [];
+  readonly #queuedTransfers: (() => void)[] = [];
   readonly #firestoreChunks: Buffer[] = [];
-  #state: 'open' | 'cut' | 'stalled' = 'open';
+  #state: 'open' | 'disconnected' | 'stalled' = 'open';
 
   async listen(): Promise<void> {
     await once(this.#server.listen(0, LOOPBACK_ADDRESS), 'listening');
@@ -32,8 +32,8 @@ export class LinkProxy {
   }
 
   /** Resets open connections and refuses new ones until `restore`. */
-  cut(): void {
-    this.#state = 'cut';
+  disconnect(): void {
+    this.#state = 'disconnected';
     this.#openResponses.forEach((response) => response.destroy());
     this.#openResponses.clear();
   }
@@ -50,7 +50,7 @@ export class LinkProxy {
 
   restore(): void {
     this.#state = 'open';
-    this.#heldTransfers.splice(0).forEach((transfer) => transfer());
+    this.#queuedTransfers.splice(0).forEach((transfer) => transfer());
   }
 
   /** The number of documents that Firestore has sent over this link. */
@@ -63,7 +63,7 @@ export class LinkProxy {
     const port = Number(url.port);
     const isStackRequest = url.hostname === stack.host && Object.values(stack.ports).includes(port);
     const isAppRequest = port === stack.ports.app;
-    if (!isStackRequest || (this.#state === 'cut' && !isAppRequest)) {
+    if (!isStackRequest || (this.#state === 'disconnected' && !isAppRequest)) {
       response.destroy();
       return;
     }
@@ -95,6 +95,6 @@ export class LinkProxy {
   #relayTransfer(response: ServerResponse, transfer: () => void): void {
     if (!this.#openResponses.has(response)) return;
     if (this.#state === 'open') transfer();
-    else this.#heldTransfers.push(() => this.#relayTransfer(response, transfer));
+    else this.#queuedTransfers.push(() => this.#relayTransfer(response, transfer));
   }
 }

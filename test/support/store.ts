@@ -1,8 +1,8 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { StoreReader } from '../../dev/client/store-reader';
 import { connectAdminApp } from '../../dev/stack/admin-app';
 import { stack } from './stack';
-import { StoreReader } from '../../dev/client/store-reader';
 
 // Admin access to the stack's own project, where the functions and their triggers run.
 const adminApp = connectAdminApp(stack);
@@ -13,6 +13,7 @@ export const {
   readDocument,
   readCollection,
   readConversation,
+  readConversations,
   readMessages,
   readNotifications,
   waitForMessage,

@@ -23,25 +23,6 @@ export function readAccessRecords(db: Firestore, uid: string): Promise<Access[]>
   return readQuery(getCollection(db.doc(`users/${uid}`), 'access'));
 }
 
-/** Registers a device for the member. `senderFields` stands for what a push sender stores. */
-export async function writeSubscription(
-  db: Firestore,
-  workspaceId: string,
-  memberId: string,
-  senderFields: DocumentData = {},
-): Promise<DocumentReference> {
-  const ref = getMemberRef(db, workspaceId, memberId).collection('push_subscriptions').doc('phone');
-  await ref.set({
-    member_id: memberId,
-    device_id: 'phone',
-    push_id: 'push-id',
-    platform: 'ios',
-    updated_at: new Date(),
-    ...senderFields,
-  });
-  return ref;
-}
-
 /** Every document below `parent`, by path, including those whose parent document is missing. */
 export async function readAllDocuments(
   parent: Firestore | DocumentReference,

@@ -1,18 +1,23 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { vi } from 'vitest';
 
-/** Runs `competitor` to completion between the reads and the commit of the next lock-free write. */
-export function runBeforeNextCommit(db: Firestore, competitor: () => Promise<unknown>): void {
+/** Runs `competingCommand` between the reads and the commit of the next lock-free write. */
+export function runBeforeNextCommit(db: Firestore, competingCommand: () => Promise<unknown>): void {
   const batch = db.batch();
   vi.spyOn(db, 'batch').mockReturnValueOnce(batch);
-  vi.spyOn(batch, 'commit').mockImplementationOnce(() => competitor().then(() => batch.commit()));
+  vi.spyOn(batch, 'commit').mockImplementationOnce(() =>
+    competingCommand().then(() => batch.commit()),
+  );
 }
 
-/** Runs `competitor` to completion between the next command's first reads and its transaction. */
-export function runBeforeNextTransaction(db: Firestore, competitor: () => Promise<unknown>): void {
+/** Runs `competingCommand` between the next command's first reads and its transaction. */
+export function runBeforeNextTransaction(
+  db: Firestore,
+  competingCommand: () => Promise<unknown>,
+): void {
   const spy = vi.spyOn(db, 'runTransaction').mockImplementation(async (work) => {
     spy.mockRestore();
-    await competitor();
+    await competingCommand();
     return db.runTransaction(work);
   });
 }

@@ -1,12 +1,8 @@
-import { conversationSchema, type Conversation } from '@baton/core/models/conversation';
-import {
-  getConversationCollectionPath,
-  getWorkspaceCollectionPath,
-  type ConversationCollection,
-} from '@baton/core/paths';
+import type { Conversation } from '@baton/core/models/conversation';
+import { getConversationCollectionPath, type ConversationCollection } from '@baton/core/paths';
 import { WidgetPage } from '../e2e/pages/widget';
 import { test as baseTest } from './link-fixtures';
-import { readCollection } from './store';
+import { readConversations } from './store';
 import type { TestWorkspace } from './workspace';
 
 export const FIRST_MESSAGE = 'Do you deliver on Saturdays?';
@@ -36,16 +32,9 @@ export const test = baseTest.extend<Fixtures>({
   chat: async ({ widget, workspace }, provide) => provide(await startChat(widget, workspace)),
 });
 
-export function readConversations(workspace: TestWorkspace): Promise<Conversation[]> {
-  return readCollection(
-    getWorkspaceCollectionPath(workspace.id, 'conversations'),
-    conversationSchema,
-  );
-}
-
 /** Throws unless `workspace` has exactly one conversation. */
 export async function readSingleConversation(workspace: TestWorkspace): Promise<Conversation> {
-  const conversations = await readConversations(workspace);
+  const conversations = await readConversations(workspace.id);
   if (conversations[0] && conversations.length === 1) return conversations[0];
   throw new Error(`Expected 1 conversation; found ${conversations.length}.`);
 }

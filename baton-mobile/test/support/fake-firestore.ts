@@ -92,7 +92,9 @@ function listenToSnapshots(
 
 /** An in-memory replacement for the part of `firebase/firestore` that the tested flows call. */
 export const firestoreSdk: object = {
-  getFirestore: () => ({ path: '' }),
+  initializeFirestore: () => ({ path: '' }),
+  memoryLocalCache: () => ({}),
+  memoryEagerGarbageCollector: () => ({}),
   doc: (parent: Reference, ...segments: string[]) => ({ path: joinPath(parent, segments) }),
   collection: (parent: Reference, ...segments: string[]) => ({
     path: joinPath(parent, segments),

@@ -1,13 +1,7 @@
 import { isolateDirection } from '@baton/core/text/direction';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import controls from '../locales/en/controls.json';
-import inbox from '../locales/en/inbox.json';
-import session from '../locales/en/session.json';
-import shell from '../locales/en/shell.json';
-import thread from '../locales/en/thread.json';
-
-const translation = { ...shell, ...session, ...inbox, ...thread, ...controls };
+import translation from '../locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -9,8 +9,7 @@ import { createWorkspace } from '../src/services/workspace.service';
 
 const USAGE = `Usage: npm run workspace:create -- --name NAME --admin EMAIL [--project ID]
 
---project defaults to GOOGLE_CLOUD_PROJECT. The script uses Application Default Credentials, or
-the emulators at FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST.`;
+--project defaults to GOOGLE_CLOUD_PROJECT. The script uses Application Default Credentials.`;
 
 const optionsSchema = z.object({
   name: workspaceSettingsSchema.shape.name,

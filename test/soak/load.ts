@@ -21,6 +21,7 @@ export interface LoadOptions {
   visitorCount: number;
   commandCount: number;
   signal?: AbortSignal;
+  onProgress?: (sentCount: number) => void;
 }
 
 function createUsers(count: number): Promise<User[]> {
@@ -54,7 +55,7 @@ export async function createTeam(
 export async function sendLoad(
   environment: SoakEnvironment,
   team: User[],
-  { visitorCount, commandCount, signal }: LoadOptions,
+  { visitorCount, commandCount, signal, onProgress }: LoadOptions,
 ): Promise<void> {
   const idleVisitors = (await createUsers(visitorCount)).map((user, index) =>
     createVisitorClient(environment, user, `visitor-${index}`),
@@ -73,6 +74,7 @@ export async function sendLoad(
   async function killWorker(): Promise<void> {
     await environment.pool.replaceWorker();
     await sleep(WORKER_KILL_INTERVAL_MS);
+    onProgress?.(environment.faults.counts.commands);
   }
 
   async function repeatRound(runRound: RoundRunner): Promise<void> {

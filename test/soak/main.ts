@@ -23,7 +23,10 @@ await runScript(async (signal) => {
   console.log('Running the soak with', options);
 
   const runningStack = isStackRunning ? null : await startStack(stack, { signal });
-  const result = await runSoak({ ...options, signal }).finally(() => runningStack?.close());
+  const onProgress = (sentCount: number): void => console.log(`${sentCount} commands sent`);
+  const result = await runSoak({ ...options, signal, onProgress }).finally(() =>
+    runningStack?.close(),
+  );
   const violations = findViolations(result);
   console.table({
     ...result.counts,

@@ -56,7 +56,7 @@ function WorkspaceRow({ membership, isActive, onPress }: RowProps): ReactElement
   const { t } = useTranslation();
   return (
     <Touchable
-      className="flex-row items-center gap-3 border-b-hair border-hairline px-4 py-3"
+      className="flex-row items-center gap-3 border-hairline border-b-hair px-4 py-3"
       onPress={onPress}
     >
       <Avatar name={membership.workspace_name} size={52} />

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useConnectionStore } from '../store/connection.store';
 import { useThreadStore } from '../store/thread.store';
 import { jumpToMessage } from '../sync/message.sync';
 import { publishPresence } from '../sync/presence.sync';
 import { markRead } from '../sync/read-marker.sync';
 import { openThread } from '../sync/thread.sync';
+import { useIsLive } from './useIsLive';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useSession } from './useSession';
 
@@ -15,7 +15,7 @@ import { useSession } from './useSession';
 export function useThreadSubscription(conversationId: string, targetMessageId?: string): void {
   const session = useSession();
   const isVisible = useIsScreenVisible();
-  const isConnected = useConnectionStore((state) => state.status === 'live');
+  const isLive = useIsLive();
   const status = useThreadStore((threads) => threads[conversationId]?.status);
   const lastMessageTime = useThreadStore(
     (threads) => threads[conversationId]?.latestMessages.at(-1)?.created_at,
@@ -26,13 +26,13 @@ export function useThreadSubscription(conversationId: string, targetMessageId?: 
   );
   const canMarkRead = isVisible && isMarkerLoaded;
   // While connected, the server's first page may still replace the cached range.
-  const canJump = status === 'live' || (status === 'cached' && !isConnected);
+  const canJump = status === 'live' || (status === 'cached' && !isLive);
 
   useEffect(() => openThread(session, conversationId), [session, conversationId]);
 
   useEffect(() => {
-    if (isVisible && isConnected) return publishPresence(session, conversationId);
-  }, [session, conversationId, isVisible, isConnected]);
+    if (isVisible && isLive) return publishPresence(session, conversationId);
+  }, [session, conversationId, isVisible, isLive]);
 
   useEffect(() => {
     if (canMarkRead && lastMessageTime !== undefined) markRead(conversationId, lastMessageTime);

@@ -25,6 +25,8 @@ module.exports = {
       tab: ['11px', '14px'],
     },
     extend: {
+      // Tailwind's web reset colors placeholders with `gray.400`, whose default fails WCAG AA.
+      colors: { gray: { 400: 'var(--secondary)' } },
       // The empty value removes NativeWind's `hairline` width, with which the color class
       // `border-hairline` would also draw all four sides on iOS and Android.
       borderWidth: { hair: '0.5px', hairline: [] },

@@ -44,9 +44,10 @@ test('opens a page address', async ({ conversation, openControls }) => {
   const controls = await openControls(conversation.id);
   const panel = await controls.openSheet('Visitor info');
 
+  const newPage = controls.page.context().waitForEvent('page');
   await panel.getByRole('link', { name: 'Current page' }).click();
 
-  await expect(controls.page).toHaveURL(CARE_PAGE_URL);
+  await expect(await newPage).toHaveURL(CARE_PAGE_URL);
 });
 
 test('opens a past conversation read-only', async ({ workspace, conversation, openControls }) => {

@@ -26,9 +26,10 @@ const TRANSIENT_CODES: unknown[] = [GrpcStatus.INTERNAL, GrpcStatus.UNKNOWN];
 const RETRY_OPTIONS: Options = {
   retries: Infinity,
   maxRetryTime: 30_000,
-  minTimeout: 5,
+  // Shorter delays lengthen a burst, because failed attempts slow the one that succeeds.
+  minTimeout: 20,
   maxTimeout: 250,
-  factor: 1.5,
+  factor: 1.15,
   randomize: true,
   shouldRetry: ({ error }) =>
     'code' in error && [...CONFLICT_CODES, ...TRANSIENT_CODES].includes(error.code),

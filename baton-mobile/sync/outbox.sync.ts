@@ -1,4 +1,5 @@
 import type { RefusalError } from '@baton/core/errors';
+import { getMessageDocumentId } from '@baton/core/models/message';
 import { z } from 'zod';
 import { createClientId } from '../lib/client-id';
 import { SessionEndedError } from '../lib/errors';
@@ -117,7 +118,9 @@ function removeConfirmedEntries(
   const entries = getOutboxEntries(conversationId);
   if (entries.length === 0) return;
 
-  const loadedIds = new Set([...thread.messages, ...thread.latestMessages].map(({ id }) => id));
+  const loadedIds = new Set(
+    [...thread.messages, ...thread.latestMessages].map(getMessageDocumentId),
+  );
   // The copy of a message acknowledged while the thread was closed can precede the newest page.
   const isFirstSnapshot = thread.status === 'live' && previousThread?.status !== 'live';
   const confirmedIds = entries

@@ -12,7 +12,7 @@ const PUSH: PushPayload = {
   workspace_id: MEMBER.workspace_id,
   workspace_name: 'Fern & Field',
   conversation_id: CONVERSATION_ID,
-  message_id: 'question',
+  message_id: 'message-1',
   title: VISITOR_NAME,
   body: 'Any news?',
 };

@@ -8,7 +8,7 @@ export function buildMessage(seq: number, fields: Partial<Message> = {}): Messag
   return {
     id: `message-${seq}`,
     conversation_id: 'conversation',
-    client_id: `message-${seq}`,
+    client_id: `client-${seq}`,
     seq,
     sender_type: 'visitor',
     sender_member_id: null,

@@ -31,7 +31,7 @@ it('shows a name that the visitor entered after the notification was written', a
     id: 'notification-1',
     member_id: MEMBER.id,
     conversation_id: CONVERSATION_ID,
-    message_id: 'question',
+    message_id: 'message-1',
     type: 'new_conversation',
     read: false,
     created_at: Date.now(),

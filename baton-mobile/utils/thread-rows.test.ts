@@ -100,12 +100,12 @@ describe('delivery', () => {
     const bubbles = buildBubbles([buildMessage(1)], {
       outboxEntries: [buildSendingEntry('pending')],
     });
-    expect(bubbles.map((row) => row.key)).toEqual(['message-1', 'pending']);
+    expect(bubbles.map((row) => row.key)).toEqual(['client-1', 'pending']);
   });
 
   it('shows a pending message once after its server copy has arrived', () => {
     const bubbles = buildBubbles([buildMessage(1, FROM_ANA)], {
-      outboxEntries: [buildSendingEntry('message-1')],
+      outboxEntries: [buildSendingEntry('client-1')],
     });
     expect(bubbles).toMatchObject([{ delivery: 'sent' }]);
   });

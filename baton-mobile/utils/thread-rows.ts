@@ -1,4 +1,9 @@
-import type { MentionSpan, Message, SystemEvent } from '@baton/core/models/message';
+import {
+  getMessageDocumentId,
+  type MentionSpan,
+  type Message,
+  type SystemEvent,
+} from '@baton/core/models/message';
 import { isSameDay } from 'date-fns';
 import type { OutboxEntry, OutboxState } from '../types/outbox';
 
@@ -109,7 +114,7 @@ function buildMessageRows({ messages, visitorSeenSeq, targetSeq }: ThreadRowSour
     const isSeen = (variant === 'operator' || variant === 'ai') && message.seq <= visitorSeenSeq;
     rows.push({
       type: 'bubble',
-      key: message.id,
+      key: message.client_id,
       time: message.created_at,
       seq: message.seq,
       variant,
@@ -149,7 +154,9 @@ function appendSystemRow(rows: ContentRow[], message: Message, isTarget: boolean
 
 function buildOutboxRows({ messages, outboxEntries, ownMemberId }: ThreadRowSource): BubbleRow[] {
   return outboxEntries
-    .filter(({ clientId }) => !messages.some(({ id }) => id === clientId))
+    .filter(
+      ({ clientId }) => !messages.some((message) => getMessageDocumentId(message) === clientId),
+    )
     .map((entry) => ({
       type: 'bubble',
       key: entry.clientId,

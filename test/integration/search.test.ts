@@ -1,9 +1,11 @@
+import type { Message } from '@baton/core/models/message';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createInProcessBackend, type InProcessWorkspace } from '../support/backend';
 
 describe('search', () => {
   const backend = createInProcessBackend();
   let workspace: InProcessWorkspace;
+  let messages: Message[];
 
   async function searchHits(query: string, searchedWorkspace = workspace) {
     return (await searchedWorkspace.operator.run('search', { query })).hits;
@@ -28,6 +30,7 @@ describe('search', () => {
     await visitor.send('👍');
     await workspace.admin.run('takeOver', { conversation_id });
     await workspace.createConversation({ body: 'Do you sell lavender?' });
+    messages = await backend.store.readMessages(workspace.id, conversation_id);
   });
 
   it.each([
@@ -37,10 +40,16 @@ describe('search', () => {
     ['the newest of several messages', 'pot', 'note'],
     ['the message that has every word', 'pot broken', 'first'],
     ['words in different messages', 'broken zoe 退货', 'first'],
-    ['a name without its accents', 'zoe isik', null],
-    ['an email address', 'zoe@garden.example', null],
-  ])('finds %s', async (_, query, messageId) => {
-    expect(await searchHits(query)).toMatchObject([{ message_id: messageId }]);
+  ])('finds %s', async (_, query, clientId) => {
+    const expectedMessage = messages.find(({ client_id }) => client_id === clientId);
+    expect(await searchHits(query)).toMatchObject([{ message_id: expectedMessage?.id }]);
+  });
+
+  it.each([
+    ['a name without its accents', 'zoe isik'],
+    ['an email address', 'zoe@garden.example'],
+  ])('finds a visitor by %s', async (_, query) => {
+    expect(await searchHits(query)).toMatchObject([{ message_id: null }]);
   });
 
   it.each([

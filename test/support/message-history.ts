@@ -1,4 +1,5 @@
 import { decideAction } from '@baton/core/conversation/decide';
+import { getMessageDocumentId } from '@baton/core/models/message';
 import { getConversationCollectionPath, getWorkspaceCollectionPath } from '@baton/core/paths';
 import { encodeTimestamps } from '@baton/core/timestamps';
 import { firestore, readConversation } from './store';
@@ -26,13 +27,19 @@ export async function appendVisitorMessages(
     const decision = decideAction(
       conversation,
       { type: 'visitorMessage', body: `Message ${seq}`, visitorLabel: conversation.visitor_label },
-      { clientId: `message-${seq}`, now: Date.now(), autoReturnMinutes: 0, memberNames: new Map() },
+      {
+        clientId: `client-${seq}`,
+        createMessageId: (messageSeq) => `message-${messageSeq}`,
+        now: Date.now(),
+        autoReturnMinutes: 0,
+        memberNames: new Map(),
+      },
     );
     if (decision.outcome !== 'changed')
       throw new Error(`Message ${seq} has outcome ${decision.outcome}.`);
     conversation = decision.conversation;
     decision.messages.forEach((message) =>
-      batch.create(messages.doc(message.id), encodeTimestamps(message)),
+      batch.create(messages.doc(getMessageDocumentId(message)), encodeTimestamps(message)),
     );
   }
   await batch.set(conversations.doc(conversationId), encodeTimestamps(conversation)).commit();

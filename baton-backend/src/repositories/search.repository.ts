@@ -33,7 +33,7 @@ export interface SearchCandidate {
 }
 
 export interface SearchEntry {
-  /** Null for the entry of the visitor's name and email. */
+  /** The message's document id. Null for the entry of the visitor's name and email. */
   messageId: string | null;
 }
 
@@ -47,7 +47,7 @@ export function indexMessage(
   if (message.sender_type === 'system') return;
   writeEntry(db, writer, conversation, {
     id: toDescendingKey(message.seq),
-    messageId: message.id,
+    messageId: message.client_id,
     text: message.body,
   });
 }

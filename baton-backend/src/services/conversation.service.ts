@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { Action, Change, Refusal } from '@baton/core/conversation/actions';
 import { decideAction } from '@baton/core/conversation/decide';
 import { RefusalError } from '@baton/core/errors';
 import type { Conversation } from '@baton/core/models/conversation';
 import { FORMER_MEMBER_NAME, type Member } from '@baton/core/models/member';
+import { getMessageDocumentId } from '@baton/core/models/message';
 import type { Workspace } from '@baton/core/models/workspace';
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
@@ -63,6 +65,7 @@ export async function decideChange(
 ): Promise<Change | null> {
   const decision = decideAction(conversation, action, {
     clientId,
+    createMessageId: () => randomUUID(),
     now: context.getTime(),
     autoReturnMinutes: workspace.auto_return_minutes,
     memberNames: new Map(members.map((member) => [member.id, member.display_name])),
@@ -86,7 +89,7 @@ export async function stageChange(
 
   writeIfUnchanged(writer, { ref, updateTime: loaded.updateTime }, conversation);
   for (const message of messages) {
-    writer.create(getCollection(ref, 'messages').doc(message.id), message);
+    writer.create(getCollection(ref, 'messages').doc(getMessageDocumentId(message)), message);
     indexMessage(db, writer, conversation, message);
   }
   if (aiTurn) {

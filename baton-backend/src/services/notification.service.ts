@@ -32,9 +32,8 @@ export async function stageAlert(
   const preview = actorId
     ? null
     : createPreview(message.event ? describeEventAnonymously(message.event) : message.body);
-  const alertId = `${message.id}.${conversation.id}`;
   // One id per conversation collapses its `new_message` rows.
-  const rowId = deriveUuid(type === 'new_message' ? conversation.id : alertId);
+  const rowId = deriveUuid(type === 'new_message' ? conversation.id : message.id);
 
   for (const memberId of recipientIds) {
     writer.set(
@@ -55,14 +54,14 @@ export async function stageAlert(
   if (!context.pushSender || recipientIds.length === 0) return;
   const payload = {
     ...target,
-    id: alertId,
+    id: message.id,
     workspace_id: workspace.id,
     workspace_name: workspace.name,
     title: conversation.visitor_label,
     body: preview ?? '',
   };
   enqueueJob(db, writer, {
-    key: alertId,
+    key: message.id,
     task: {
       type: 'push',
       workspace_id: workspace.id,

@@ -60,11 +60,11 @@ async function loadHit(
   ]);
   if (!entry) return null;
   const conversation = requireData(snapshot);
-  const text = await readEntryText(db, conversation, entry);
+  const { messageId, text } = await readEntrySource(db, conversation, entry);
   return {
     conversation_id: conversationId,
     conversation,
-    message_id: entry.messageId,
+    message_id: messageId,
     ...createSnippet(text, query),
   };
 }
@@ -83,16 +83,18 @@ async function findBestEntry(
   return entries.includes(null) ? null : (entries[0] ?? null);
 }
 
-async function readEntryText(
+async function readEntrySource(
   db: Firestore,
   { id, workspace_id, visitor_id, visitor_label }: Conversation,
-  { messageId }: SearchEntry,
-): Promise<string> {
-  if (messageId) {
+  entry: SearchEntry,
+): Promise<{ messageId: string | null; text: string }> {
+  if (entry.messageId) {
     const messages = getCollection(getConversationRef(db, workspace_id, id), 'messages');
-    return requireData(await messages.doc(messageId).get()).body;
+    const message = requireData(await messages.doc(entry.messageId).get());
+    return { messageId: message.id, text: message.body };
   }
   const visitors = getCollection(getWorkspaceRef(db, workspace_id), 'visitors');
   const { email } = requireData(await visitors.doc(visitor_id).get());
-  return email && email !== visitor_label ? `${visitor_label} · ${email}` : visitor_label;
+  const text = email && email !== visitor_label ? `${visitor_label} · ${email}` : visitor_label;
+  return { messageId: null, text };
 }

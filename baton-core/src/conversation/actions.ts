@@ -40,6 +40,7 @@ export type ActionOf<Type extends Action['type']> = Extract<Action, { type: Type
 
 export interface DecisionContext {
   clientId: string;
+  createMessageId: (seq: number) => string;
   now: number;
   autoReturnMinutes: number;
   /** Display names by member id, for the members that the action references. */

@@ -6,7 +6,7 @@ import { getNextUpdateTime, getPendingAiTurn, isAiTurnPending } from './state';
 import { describeEvent } from './system-messages';
 
 type MessageFields = Pick<Message, 'sender_type' | 'kind' | 'body'> &
-  Partial<Pick<Message, 'id' | 'sender_member_id' | 'mentions' | 'mention_spans' | 'event'>>;
+  Partial<Pick<Message, 'sender_member_id' | 'mentions' | 'mention_spans' | 'event'>>;
 
 /**
  * Accumulates the effects of one action without mutating its input.
@@ -43,7 +43,6 @@ export class ChangeBuilder {
 
   addSystemMessage(event: SystemEvent): Message {
     return this.appendMessage({
-      id: `${this.context.clientId}.${this.conversation.seq + 1}`,
       sender_type: 'system',
       kind: 'note',
       body: describeEvent(event, this.context.memberNames),
@@ -77,16 +76,17 @@ export class ChangeBuilder {
 
   private appendMessage(fields: MessageFields): Message {
     const { conversation, context } = this;
+    const seq = conversation.seq + 1;
     const senderId = fields.sender_member_id ?? null;
     const message: Message = {
-      id: context.clientId,
       mentions: [],
       mention_spans: [],
       event: null,
       ...fields,
+      id: context.createMessageId(seq),
       conversation_id: conversation.id,
       client_id: context.clientId,
-      seq: conversation.seq + 1,
+      seq,
       sender_member_id: senderId,
       sender_name: senderId && (context.memberNames.get(senderId) ?? null),
       visible_to: fields.kind === 'reply' ? conversation.visitor_uid : null,
@@ -96,7 +96,7 @@ export class ChangeBuilder {
     };
     this.messages.push(message);
     this.updateFields({
-      seq: message.seq,
+      seq,
       last_message_at: message.created_at,
       updated_at: getNextUpdateTime(conversation, message.created_at),
     });

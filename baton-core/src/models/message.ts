@@ -43,7 +43,7 @@ const mentionSpanSchema = z.object({ member_id: z.string(), start: z.int(), end:
 export type MentionSpan = z.infer<typeof mentionSpanSchema>;
 
 export const messageSchema = z.object({
-  /** The document id: `client_id`, or `{client_id}.{seq}` for a system message. */
+  /** A uuid. For the document id, see `getMessageDocumentId`. */
   id: z.string(),
   conversation_id: z.string(),
   /** Shared by all messages that one command wrote. */
@@ -67,3 +67,8 @@ export const messageSchema = z.object({
   delivery: z.enum(['sending', 'sent', 'failed']),
 });
 export type Message = z.infer<typeof messageSchema>;
+
+/** A command writes at most one reply or note, so storing it under `client_id` makes a retry safe. */
+export function getMessageDocumentId({ sender_type, client_id, seq }: Message): string {
+  return sender_type === 'system' ? `${client_id}.${seq}` : client_id;
+}

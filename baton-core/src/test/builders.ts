@@ -41,6 +41,7 @@ export class ConversationSimulator {
     this.commandCount += 1;
     const decision = decideAction(this.conversation, action, {
       clientId: `command-${this.commandCount}`,
+      createMessageId: (seq) => `message-${seq}`,
       now: this.now,
       autoReturnMinutes: this.autoReturnMinutes,
       memberNames: MEMBER_NAMES,

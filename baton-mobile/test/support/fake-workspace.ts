@@ -4,6 +4,7 @@ import { decideAction } from '@baton/core/conversation/decide';
 import { createConversation } from '@baton/core/conversation/state';
 import { conversationSchema, type Conversation } from '@baton/core/models/conversation';
 import type { Member, Membership } from '@baton/core/models/member';
+import { getMessageDocumentId } from '@baton/core/models/message';
 import type { Workspace } from '@baton/core/models/workspace';
 import {
   getAccessPath,
@@ -56,6 +57,7 @@ export const CONVERSATION_PATH = `${getWorkspaceCollectionPath(WORKSPACE.id, 'co
 function commitAction(conversation: Conversation, action: Action, clientId: string): void {
   const decision = decideAction(conversation, action, {
     clientId,
+    createMessageId: (seq) => `message-${seq}`,
     now: Date.now(),
     autoReturnMinutes: WORKSPACE.auto_return_minutes,
     memberNames: new Map([[MEMBER.id, MEMBER.display_name]]),
@@ -64,7 +66,9 @@ function commitAction(conversation: Conversation, action: Action, clientId: stri
     throw new Error(`The action "${action.type}" had the outcome "${decision.outcome}".`);
   }
   const messagesPath = getConversationCollectionPath(WORKSPACE.id, CONVERSATION_ID, 'messages');
-  decision.messages.forEach((message) => writeDocument(`${messagesPath}/${message.id}`, message));
+  decision.messages.forEach((message) =>
+    writeDocument(`${messagesPath}/${getMessageDocumentId(message)}`, message),
+  );
   writeDocument(CONVERSATION_PATH, decision.conversation);
 }
 

@@ -68,7 +68,7 @@ function toThreadMessage(snapshot: QueryDocumentSnapshot): ThreadMessage {
 
 function pruneOutbox(store: Store, messages: ThreadMessage[]): void {
   for (const message of getOutbox(store.getState())) {
-    const hasServerCopy = messages.some(({ id }) => id === message.clientId);
+    const hasServerCopy = messages.some(({ client_id }) => client_id === message.clientId);
     // The copy of an old acknowledged message can lie outside the query's limit.
     const isExpired = message.isAcknowledged && message.deadline < Date.now();
     if (hasServerCopy || isExpired) removeOutboxMessage(store, message);

@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
 import './global.css';
 import { setDependencies, type AppDependencies } from './lib/dependencies';
+import './lib/i18n';
 
 export function startApp(dependencies: AppDependencies): void {
   setDependencies(dependencies);

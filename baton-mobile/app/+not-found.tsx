@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 
 export default function NotFoundScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen header={<Header title={t('common.notFound.title')} />}>
       <EmptyState icon="compass-outline" message={t('common.notFound.message')}>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AuthScreen } from '../components/auth/AuthScreen';
 import { SignOutButton } from '../components/auth/SignOutButton';
 import { StatusMessage } from '../components/auth/StatusMessage';
@@ -12,7 +12,6 @@ import { refreshMemberships, switchWorkspace } from '../sync/session.sync';
 
 /** Shown while the user is signed in and no workspace is open. */
 export default function JoinScreen(): ReactElement {
-  const { t } = useTranslation();
   const { user, memberships, joinStatus } = useSessionStore();
 
   if (memberships?.length) {

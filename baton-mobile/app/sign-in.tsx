@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AuthScreen } from '../components/auth/AuthScreen';
 import { InlineAlert } from '../components/auth/InlineAlert';
@@ -9,7 +9,6 @@ import { Text } from '../components/ui/Text';
 import { useSessionStore } from '../store/session.store';
 
 export default function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
   const signOutReason = useSessionStore((state) => state.signOutReason);
   return (
     <AuthScreen>

@@ -1,8 +1,8 @@
 import { displayNameSchema, memberSchema, type Member } from '@baton/core/models/member';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { showErrorToast, showToast } from '../lib/toast';
 import { updateOwnMember } from '../services/settings.service';
@@ -22,7 +22,6 @@ type Profile = z.infer<typeof profileSchema>;
 export type ProfileForm = EditForm<Profile>;
 
 export function useProfileForm({ display_name, avatar_url }: Member): ProfileForm {
-  const { t } = useTranslation();
   const session = useSession();
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(profileSchema),

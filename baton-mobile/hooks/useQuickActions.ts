@@ -1,7 +1,7 @@
 import { canTakeOver } from '@baton/core/conversation/state';
 import type { Conversation } from '@baton/core/models/conversation';
 import { FORMER_MEMBER_NAME } from '@baton/core/models/member';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { assignConversation, setStatus, takeOver } from '../sync/control.sync';
 import { useIsOffline } from './useIsOffline';
 import { useMember } from './useMember';
@@ -17,7 +17,6 @@ export interface QuickAction {
 
 /** `seenSeq` is the conversation's `seq` when the member last saw its preview. */
 export function useQuickActions(conversation: Conversation, seenSeq: number): QuickAction[] {
-  const { t } = useTranslation();
   const { memberId } = useSession();
   const holder = useMember(conversation.holder_id);
   const offlineReason = useIsOffline() ? t('inbox.actions.offline') : null;

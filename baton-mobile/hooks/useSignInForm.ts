@@ -1,8 +1,8 @@
 import { emailSchema } from '@baton/core/models/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { signInWithPassword } from '../services/auth.service';
 import { signInWithGoogle } from '../services/google.service';
@@ -20,7 +20,6 @@ interface SignInForm {
 }
 
 export function useSignInForm(): SignInForm {
-  const { t } = useTranslation();
   const [failure, setFailure] = useState<SignInForm['failure']>(null);
   const [pendingMethod, setPendingMethod] = useState<SignInForm['pendingMethod']>(null);
   const passwordSchema = z

@@ -1,8 +1,8 @@
 import type { WorkspaceSettings } from '@baton/core/models/workspace';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../lib/toast';
 import { runCommand } from '../sync/command.sync';
 import type { EditForm } from '../types/form';
@@ -15,7 +15,6 @@ import {
 export type WorkspaceForm = EditForm<WorkspaceFormValues, WorkspaceSettings>;
 
 export function useWorkspaceForm(workspace: WorkspaceSettings): WorkspaceForm {
-  const { t } = useTranslation();
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(workspaceFormSchema),
     // Unedited fields follow the server, so a save does not revert another admin's change.

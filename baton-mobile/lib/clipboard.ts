@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { i18n } from './i18n';
+import { t } from 'i18next';
 import { showToast } from './toast';
 
 interface CopyToasts {
@@ -19,7 +19,7 @@ export async function copyText(
 
 export function copyMessage(body: string): Promise<void> {
   return copyText(body, {
-    successText: i18n.t('thread.copied'),
-    failureText: i18n.t('thread.copyFailed'),
+    successText: t('thread.copied'),
+    failureText: t('thread.copyFailed'),
   });
 }

@@ -1,7 +1,7 @@
 import { RefusalError } from '@baton/core/errors';
-import { i18n } from './i18n';
+import { t } from 'i18next';
 
 /** The user-facing message for a failed request. */
 export function getErrorMessage(error: unknown): string {
-  return error instanceof RefusalError ? error.message : i18n.t('common.connectionError');
+  return error instanceof RefusalError ? error.message : t('common.connectionError');
 }

@@ -1,6 +1,5 @@
 import { isolateDirection } from '@baton/core/text/direction';
-import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { init } from 'i18next';
 import translation from '../locales/en.json';
 
 declare module 'i18next' {
@@ -9,9 +8,8 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = i18next;
-
-void i18n.use(initReactI18next).init({
+// The language is fixed for the life of the process, so components call `t` without subscribing.
+void init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,

@@ -1,5 +1,5 @@
 import type { Message } from '@baton/core/models/message';
-import { i18n } from '../lib/i18n';
+import { t } from 'i18next';
 import { showErrorToast, showToast } from '../lib/toast';
 import { readCachedMessages, writeCachedMessages } from '../services/message-cache.service';
 import {
@@ -136,7 +136,7 @@ export async function jumpToMessage(
   try {
     const target = await fetchMessage(session, conversationId, messageId);
     if (!target) {
-      showToast(i18n.t('thread.messageNotFound'), 'error');
+      showToast(t('thread.messageNotFound'), 'error');
       return;
     }
     const messages = await fetchMessageRange(session, conversationId, {

@@ -1,9 +1,9 @@
 import type { RefusalError } from '@baton/core/errors';
 import { getMessageDocumentId } from '@baton/core/models/message';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { createClientId } from '../lib/client-id';
 import { SessionEndedError } from '../lib/errors';
-import { i18n } from '../lib/i18n';
 import { getServerTime } from '../lib/server-clock';
 import { readDurableEntry, writeDurableEntry } from '../lib/storage';
 import { showErrorToast, showToast } from '../lib/toast';
@@ -107,7 +107,7 @@ function returnToComposer(messages: OutgoingMessage[], refusal: RefusalError | n
 function notifyIfClosed(conversationId: string): void {
   const conversation = useConversationStore.getState().conversationsById[conversationId];
   if (!conversation || getThread(conversationId)) return;
-  showToast(i18n.t('composer.notSentElsewhere', { name: conversation.visitor_label }), 'error');
+  showToast(t('composer.notSentElsewhere', { name: conversation.visitor_label }), 'error');
 }
 
 function removeConfirmedEntries(

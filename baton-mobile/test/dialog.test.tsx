@@ -1,12 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Dialog } from '../components/ui/Dialog';
-import { i18n } from '../lib/i18n';
 
 function Dialogs({ openTitles }: { openTitles: string[] }): ReactElement {
   return (
-    <I18nextProvider i18n={i18n}>
+    <>
       {['Resolve anyway?', 'Send anyway?'].map((title) => (
         <Dialog
           key={title}
@@ -17,7 +15,7 @@ function Dialogs({ openTitles }: { openTitles: string[] }): ReactElement {
           onCancel={jest.fn()}
         />
       ))}
-    </I18nextProvider>
+    </>
   );
 }
 

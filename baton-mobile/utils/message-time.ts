@@ -1,5 +1,5 @@
 import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
-import type { TFunction } from 'i18next';
+import { t } from 'i18next';
 
 // The device's locale selects the 12-hour or the 24-hour clock.
 const CLOCK_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
@@ -8,7 +8,7 @@ export function formatClockTime(time: number): string {
   return CLOCK_FORMAT.format(time);
 }
 
-export function formatDayLabel(time: number, now: number, t: TFunction): string {
+export function formatDayLabel(time: number, now: number): string {
   const dayCount = differenceInCalendarDays(now, time);
   if (dayCount <= 0) return t('thread.today');
   if (dayCount === 1) return t('thread.yesterday');

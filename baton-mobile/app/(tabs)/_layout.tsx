@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui/Icon';
@@ -27,7 +27,6 @@ function TabIcon({ name, isFocused }: TabIconProps): ReactElement {
 }
 
 export default function TabsLayout(): ReactElement {
-  const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();

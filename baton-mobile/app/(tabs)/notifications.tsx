@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
 import { MarkAllReadButton } from '../../components/notifications/MarkAllReadButton';
 import { NotificationList } from '../../components/notifications/NotificationList';
@@ -7,7 +7,6 @@ import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 
 export default function NotificationsScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen
       background="surface"

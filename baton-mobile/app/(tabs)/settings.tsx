@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '../../components/auth/SignOutButton';
 import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
 import { DataDeletionCard } from '../../components/settings/DataDeletionCard';
@@ -15,7 +15,6 @@ import { Text } from '../../components/ui/Text';
 import { useDirectoryStore } from '../../store/directory.store';
 
 export default function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
   const workspaceName = useDirectoryStore((state) => state.workspace?.name);
 
   return (

@@ -1,6 +1,6 @@
 import type { Tag } from '@baton/core/models/tag';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
 import { DeleteTagDialog } from '../../components/tags/DeleteTagDialog';
 import { TagForm } from '../../components/tags/TagForm';
@@ -14,7 +14,6 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 type TagAction = { type: 'create' } | { type: 'edit' | 'delete'; tag: Tag };
 
 export default function TagsScreen(): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [action, setAction] = useState<TagAction | null>(null);
   const clearAction = (): void => setAction(null);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
 import { InviteForm } from '../../components/team/InviteForm';
 import { TeamList } from '../../components/team/TeamList';
@@ -10,7 +10,6 @@ import { Sheet } from '../../components/ui/Sheet';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 export default function TeamScreen(): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isInviting, setIsInviting] = useState(false);
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
 import { ConversationView } from '../../components/thread/ConversationView';
 import { ThreadPlaceholder } from '../../components/thread/ThreadPlaceholder';
@@ -12,7 +12,6 @@ import { useConversation } from '../../hooks/useConversation';
 type RouteParams = { id: string; messageId?: string; readOnly?: string };
 
 export default function ConversationScreen(): ReactElement {
-  const { t } = useTranslation();
   const { id, messageId, readOnly } = useLocalSearchParams<RouteParams>();
   const { conversation, isMissing } = useConversation(id);
 

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '../ui/FormField';
 
 type Props<Values extends FieldValues> = Omit<
@@ -9,7 +9,6 @@ type Props<Values extends FieldValues> = Omit<
 >;
 
 export function EmailField<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { t } = useTranslation();
   return (
     <FormField
       label={t('auth.email')}

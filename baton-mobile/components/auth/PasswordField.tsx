@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '../ui/FormField';
 import { IconButton } from '../ui/IconButton';
 
@@ -10,7 +10,6 @@ type Props<Values extends FieldValues> = Omit<
 >;
 
 export function PasswordField<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   return (
     <FormField

@@ -2,9 +2,9 @@ import { emailSchema } from '@baton/core/models/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { sendPasswordReset } from '../../services/auth.service';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export function PasswordResetForm({ initialEmail }: Props): ReactElement {
-  const { t } = useTranslation();
   const request = useMutation({ mutationFn: sendPasswordReset });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(resetSchema),

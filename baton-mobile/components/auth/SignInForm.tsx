@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSignInForm } from '../../hooks/useSignInForm';
 import { useSessionStore } from '../../store/session.store';
@@ -12,7 +12,6 @@ import { InlineAlert } from './InlineAlert';
 import { PasswordField } from './PasswordField';
 
 export function SignInForm(): ReactElement {
-  const { t } = useTranslation();
   const { form, failure, pendingMethod, clearFailure, submitPassword, submitGoogle } =
     useSignInForm();
 

@@ -1,7 +1,7 @@
 import type { Mode } from '@baton/core/models/conversation';
 import type { Member } from '@baton/core/models/member';
+import { t } from 'i18next';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
@@ -21,7 +21,6 @@ interface Props {
 }
 
 export function Composer({ conversationId, mode, onSend }: Props): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const inputRef = useRef<TextInput>(null);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import type { DraftEditor } from '../../hooks/useDraftEditor';
 import { useThemeColors } from '../../hooks/useThemeColors';
@@ -19,7 +19,6 @@ function isSubmitKey({ key, shiftKey, isComposing, keyCode }: Partial<KeyboardEv
 }
 
 export function ComposerInput({ ref, editor, disabled, onSubmit }: Props): ReactElement {
-  const { t } = useTranslation();
   const colors = useThemeColors();
   const label = t(`composer.placeholder.${editor.kind}`);
   const colorClass =

@@ -1,6 +1,6 @@
 import type { MessageKind } from '@baton/core/models/message';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function ComposerToolbar({ conversationId, kind, onKindChange }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
 
   return (

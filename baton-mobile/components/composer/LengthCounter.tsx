@@ -1,7 +1,7 @@
 import { MAX_LENGTH } from '@baton/core/limits';
 import { countCharacters, isWithinLength } from '@baton/core/text/characters';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '../ui/Text';
 
 const MIN_DISPLAYED_LENGTH = MAX_LENGTH.messageBody * 0.9;
@@ -11,7 +11,6 @@ interface Props {
 }
 
 export function LengthCounter({ text }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const body = text.trim();
   // A text has at most as many characters as code units, so a short one needs no segmentation.
   if (body.length < MIN_DISPLAYED_LENGTH) return null;

@@ -1,6 +1,6 @@
 import type { Member } from '@baton/core/models/member';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
@@ -14,8 +14,6 @@ interface Props {
 }
 
 export function MentionSuggestions({ members, onSelect }: Props): ReactElement | null {
-  const { t } = useTranslation();
-
   if (members.length === 0) return null;
   // It shrinks, so that on a small phone it cannot push the input under the keyboard.
   return (

@@ -1,11 +1,10 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../ui/Text';
 
 export function ReadOnlyNotice(): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
   return (

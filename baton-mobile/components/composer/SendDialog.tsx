@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
+import { t } from 'i18next';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { DraftSender } from '../../hooks/useSendDraft';
 import { selectConflict, useOutboxStore } from '../../store/outbox.store';
 import { getOutbox } from '../../sync/outbox.sync';
@@ -18,7 +18,6 @@ interface Props {
  * element type, because iOS cannot present one modal while it dismisses another.
  */
 export function SendDialog({ conversationId, sender }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const conflict = useOutboxStore((outboxes) => selectConflict(outboxes[conversationId]));
   const { confirmation } = sender;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../lib/toast';
 import { addDraftParagraph } from '../../store/draft.store';
 import { runCommand } from '../../sync/command.sync';
@@ -11,7 +11,6 @@ interface Props {
 }
 
 export function SuggestButton({ conversationId }: Props): ReactElement {
-  const { t } = useTranslation();
   const { mutate: suggestReply, isPending } = useMutation({
     mutationFn: () => runCommand('suggestReply', { conversation_id: conversationId }),
     onSuccess: ({ text }) =>

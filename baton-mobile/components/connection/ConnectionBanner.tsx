@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLockedValue } from '../../hooks/useLockedValue';
 import { useConnectionStore } from '../../store/connection.store';
@@ -13,7 +13,6 @@ interface Props {
 
 /** A full-width strip for a screen's header. Renders nothing while the connection is live. */
 export function ConnectionBanner({ isLayoutLocked = false }: Props): ReactNode {
-  const { t } = useTranslation();
   const currentStatus = useConnectionStore((state) => state.status);
   const status = useLockedValue(currentStatus, isLayoutLocked);
   if (status === 'live') return null;

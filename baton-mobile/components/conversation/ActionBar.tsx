@@ -1,7 +1,7 @@
 import { canReturnToAi, canTakeOver } from '@baton/core/conversation/state';
 import type { Conversation } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
@@ -42,7 +42,6 @@ interface ActionButtonsProps extends Props {
 }
 
 function ActionButtons({ conversation, onOpenSheet }: ActionButtonsProps): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isModePending = useIsControlPending(conversation.id, 'mode');
   const isAssigneePending = useIsControlPending(conversation.id, 'assignee');

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActiveMembers } from '../../hooks/useActiveMembers';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -16,7 +16,6 @@ export function AssignSheet({
   isOpen,
   onClose,
 }: ConversationSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { memberId } = useSession();
   const isOffline = useIsOffline();
   const members = sortAssignees(useActiveMembers(), memberId);

@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatCountdown } from '../../utils/conversation-labels';
 import { Text } from '../ui/Text';
@@ -10,7 +10,6 @@ interface Props {
 }
 
 export function AutoReturnCountdown({ autoReturnTime }: Props): ReactElement {
-  const { t } = useTranslation();
   const remainingMs = autoReturnTime - useNow(millisecondsInSecond);
   // The sweep runs once a minute, so a conversation can be overdue for that long.
   const isOverdue = remainingMs <= 0;

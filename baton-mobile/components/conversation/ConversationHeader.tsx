@@ -1,6 +1,6 @@
 import type { Conversation } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePresence } from '../../hooks/usePresence';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function ConversationHeader({ conversation, isReadOnly }: Props): ReactElement {
-  const { t } = useTranslation();
   const { isVisitorOnline } = usePresence(conversation.id);
 
   return (

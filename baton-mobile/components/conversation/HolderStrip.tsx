@@ -1,7 +1,7 @@
 import { getAutoReturnTime } from '@baton/core/conversation/state';
 import type { Conversation, EscalationReason } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
 import { useNow } from '../../hooks/useNow';
@@ -62,7 +62,6 @@ interface EscalationTextProps {
 }
 
 function EscalationText({ reason, waitingSince }: EscalationTextProps): ReactElement {
-  const { t } = useTranslation();
   const now = useNow(RELATIVE_TIME_INTERVAL_MS);
   return (
     <>

@@ -1,7 +1,7 @@
 import { canTakeOver } from '@baton/core/conversation/state';
 import type { Conversation } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -17,7 +17,6 @@ interface Props {
 
 /** Take over while nobody holds the conversation; otherwise Return to AI. */
 export function ModeButton({ conversation }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isPending = useIsControlPending(conversation.id, 'mode');
   const isTakeover = canTakeOver(conversation);

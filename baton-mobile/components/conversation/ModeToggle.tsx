@@ -1,6 +1,6 @@
 import type { Conversation, Mode } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { returnToAi, takeOver } from '../../sync/control.sync';
@@ -11,7 +11,6 @@ interface Props {
 }
 
 export function ModeToggle({ conversation }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isPending = useIsControlPending(conversation.id, 'mode');
 

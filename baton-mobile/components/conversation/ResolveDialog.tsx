@@ -1,12 +1,11 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useControlStore } from '../../store/control.store';
 import { cancelResolve, confirmResolve } from '../../sync/control.sync';
 import { Dialog } from '../ui/Dialog';
 
 /** Mounted once for all screens, because the refusal may arrive after the user has navigated. */
 export function ResolveDialog(): ReactElement {
-  const { t } = useTranslation();
   const conversation = useControlStore((state) => state.conversationToResolve);
   return (
     <Dialog

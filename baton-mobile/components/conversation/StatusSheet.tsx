@@ -1,6 +1,6 @@
 import { statusSchema, type Status } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getSeenSeq } from '../../store/thread.store';
@@ -17,7 +17,6 @@ const STATUS_ICONS: Record<Status, IconName> = {
 };
 
 export function StatusSheet({ isOpen, ...props }: ConversationSheetProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} title={t('conversation.actions.status')} onClose={props.onClose}>
       <StatusOptions {...props} />
@@ -29,7 +28,6 @@ function StatusOptions({
   conversation,
   onClose,
 }: Omit<ConversationSheetProps, 'isOpen'>): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   // The sheet covers the newest messages, so one that arrives after it opens counts as unseen.
   const [seenSeq] = useState(() => getSeenSeq(conversation.id) ?? conversation.seq);

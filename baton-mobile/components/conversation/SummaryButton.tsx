@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSummary } from '../../hooks/useSummary';
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function SummaryButton({ conversationId }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { data: summary, isPending, isSuccess, mutate, reset } = useSummary(conversationId);
   const title = t('conversation.summary.title');

@@ -1,7 +1,7 @@
 import type { Conversation } from '@baton/core/models/conversation';
 import type { Tag } from '@baton/core/models/tag';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -16,7 +16,6 @@ import { SheetRow } from '../ui/SheetRow';
 import { Text } from '../ui/Text';
 
 export function TagSheet({ conversation, isOpen, onClose }: ConversationSheetProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} title={t('conversation.actions.tags')} onClose={onClose}>
       <TagOptions conversation={conversation} />
@@ -25,7 +24,6 @@ export function TagSheet({ conversation, isOpen, onClose }: ConversationSheetPro
 }
 
 function TagOptions({ conversation }: { conversation: Conversation }): ReactElement {
-  const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const isOffline = useIsOffline();
   const tags = sortTagsByName(Object.values(useDirectoryStore((state) => state.tagsById)));

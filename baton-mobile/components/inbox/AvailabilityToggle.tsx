@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
@@ -10,7 +10,6 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function AvailabilityToggle(): ReactElement | null {
-  const { t } = useTranslation();
   const member = useMember(useSession().memberId);
   const isOffline = useIsOffline();
   if (!member) return null;

@@ -1,7 +1,7 @@
 import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
 import { LegendList } from '@legendapp/list/react-native';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AUTOSCROLL_THRESHOLD, LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useDisplayedOrder } from '../../hooks/useDisplayedOrder';
@@ -26,7 +26,6 @@ export function ConversationList({
   layoutLock,
   onLongPress,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const list = useInboxStore((state) => selectList(state, filterName));
   const { ids, movedIds } = useDisplayedOrder(filterName, list.conversationIds, isLayoutLocked);
   const { isRefreshing, refreshData } = useRefresh();

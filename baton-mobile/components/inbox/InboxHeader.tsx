@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -10,7 +10,6 @@ import { IconButton } from '../ui/IconButton';
 import { AvailabilityToggle } from './AvailabilityToggle';
 
 function RefreshButton(): ReactElement {
-  const { t } = useTranslation();
   const { isRefreshing, refreshData } = useRefresh();
   const isOffline = useIsOffline();
   return (
@@ -25,7 +24,6 @@ function RefreshButton(): ReactElement {
 }
 
 export function InboxHeader({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
   const workspaceName = useDirectoryStore((state) => state.workspace?.name);
   const nameAtJoin = useSessionStore((state) => selectActiveMembership(state)?.workspace_name);
 

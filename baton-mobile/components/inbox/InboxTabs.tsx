@@ -1,6 +1,6 @@
 import { INBOX_TABS, type InboxTab } from '@baton/core/conversation/inbox-filters';
+import { t } from 'i18next';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { COUNTED_FILTER_NAMES, MAX_TAB_COUNT } from '../../constants/inbox';
 import { selectFilterName, selectList, setInboxTab, useInboxStore } from '../../store/inbox.store';
@@ -13,7 +13,6 @@ interface TabChipProps {
 }
 
 function TabChip({ tab, onSelect }: TabChipProps): ReactElement {
-  const { t } = useTranslation();
   const isSelected = useInboxStore((state) => selectFilterName(state) === tab);
   const count = useInboxStore((state) => {
     const rowCount = selectList(state, tab).conversationIds.length;
@@ -31,7 +30,6 @@ function TabChip({ tab, onSelect }: TabChipProps): ReactElement {
 }
 
 export function InboxTabs(): ReactElement {
-  const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
 
   // A phone displays at least half of the tabs, so one of the two ends reveals any tab.

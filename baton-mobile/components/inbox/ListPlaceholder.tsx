@@ -1,6 +1,6 @@
 import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsLive } from '../../hooks/useIsLive';
 import type { InboxListState } from '../../store/inbox.store';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,7 +15,6 @@ interface Props {
 
 /** The content of a list without rows. Only a server snapshot can establish that it is empty. */
 export function ListPlaceholder({ filterName, status, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
   const isLive = useIsLive();
 
   if (status === 'failed') return <ErrorState message={t('inbox.loadError')} onRetry={onRetry} />;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_ALERT_COUNT, RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
 import { useLockedValue } from '../../hooks/useLockedValue';
 import { useNow } from '../../hooks/useNow';
@@ -17,7 +17,6 @@ interface Props {
 
 /** Summarizes the conversations that await a person. A press toggles their list. */
 export function NeedsHumanStrip({ isLayoutLocked }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const now = useNow(RELATIVE_TIME_INTERVAL_MS);
   const isSelected = useInboxStore((state) => state.isNeedsHumanSelected);
   const ids = useInboxStore((state) => selectList(state, 'needs_human').conversationIds);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { InboxListState } from '../../store/inbox.store';
 import { Button } from '../ui/Button';
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function NextPageFooter({ status, onLoad }: Props): ReactElement | null {
-  const { t } = useTranslation();
   if (status === 'none') return null;
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-center gap-2 px-4">

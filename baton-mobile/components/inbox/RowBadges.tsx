@@ -1,6 +1,6 @@
 import type { Conversation } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMember } from '../../hooks/useMember';
 import { useOutboxStore } from '../../store/outbox.store';
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function RowBadges({ conversation, now }: Props): ReactElement {
-  const { t } = useTranslation();
   const { id, mode, status, waiting_since, tag_ids, assignee_id } = conversation;
   const assignee = useMember(assignee_id);
   const hasUnsentMessage = useOutboxStore((outbox) =>

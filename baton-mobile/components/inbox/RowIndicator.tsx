@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { Spinner } from '../ui/Spinner';
 import { UnreadDot } from '../ui/UnreadDot';
@@ -11,7 +11,6 @@ interface Props {
 
 /** A spinner while a quick action is pending, and otherwise the unread dot. */
 export function RowIndicator({ conversationId, isUnread }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const isModePending = useIsControlPending(conversationId, 'mode');
   const isAssigneePending = useIsControlPending(conversationId, 'assignee');
   const isStatusPending = useIsControlPending(conversationId, 'status');

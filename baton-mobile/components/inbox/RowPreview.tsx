@@ -1,6 +1,6 @@
 import type { Conversation } from '@baton/core/models/conversation';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMember } from '../../hooks/useMember';
 import { useSession } from '../../hooks/useSession';
 import { getShortName } from '../../utils/member-name';
@@ -8,7 +8,6 @@ import { Text } from '../ui/Text';
 
 /** The preview, prefixed with its sender unless that is the visitor or the system. */
 function usePreviewText({ last_message_preview: text, preview_source }: Conversation): string {
-  const { t } = useTranslation();
   const { memberId } = useSession();
   const member = useMember(preview_source?.sender_member_id ?? null);
 

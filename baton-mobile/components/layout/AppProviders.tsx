@@ -1,13 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useFocusRestoration } from '../../hooks/useKeyboardFocus';
 import { useLoadAppearance } from '../../hooks/useLoadAppearance';
-import { i18n } from '../../lib/i18n';
 import { queryClient } from '../../lib/query-client';
 import { useSheetStore } from '../../store/sheet.store';
 import { ThemeProvider } from './ThemeProvider';
@@ -21,13 +19,11 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement | nu
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <I18nextProvider i18n={i18n}>
-          <QueryClientProvider client={queryClient}>
-            <ThemeProvider>
-              <AppColumn>{children}</AppColumn>
-            </ThemeProvider>
-          </QueryClientProvider>
-        </I18nextProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <AppColumn>{children}</AppColumn>
+          </ThemeProvider>
+        </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { t } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Button } from '../ui/Button';
@@ -19,7 +19,6 @@ interface Props {
 
 /** A screen with Save in its header. Leaving it while `isDirty` requires confirmation. */
 export function FormScreen({ title, isDirty, isSaving, onSave, children }: Props): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
@@ -9,7 +9,6 @@ import { markAllNotificationsRead } from '../../services/notification.service';
 import { Button } from '../ui/Button';
 
 export function MarkAllReadButton(): ReactElement {
-  const { t } = useTranslation();
   const session = useSession();
   const isOffline = useIsOffline();
   const unreadCount = useUnreadNotificationCount();

@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AUTOSCROLL_THRESHOLD } from '../../constants/list';
 import { useIsLive } from '../../hooks/useIsLive';
@@ -16,7 +16,6 @@ import { NotificationRow } from './NotificationRow';
 const ESTIMATED_ROW_HEIGHT = 90;
 
 export function NotificationList(): ReactElement {
-  const { t } = useTranslation();
   const session = useSession();
   const isLive = useIsLive();
   const notifications = useNotificationStore((state) => state.notifications);

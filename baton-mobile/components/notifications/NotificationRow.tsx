@@ -1,6 +1,6 @@
 import type { Notification, NotificationType } from '@baton/core/models/notification';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
 import { useMember } from '../../hooks/useMember';
@@ -35,7 +35,6 @@ interface Props {
 }
 
 export function NotificationRow({ notification }: Props): ReactElement {
-  const { t } = useTranslation();
   const now = useNow(RELATIVE_TIME_INTERVAL_MS);
   const actorName = getInlineName(useMember(notification.actor_id)?.display_name);
   const { conversation_id, message_id, preview, read: isRead } = notification;

@@ -1,7 +1,7 @@
 import type { PushPayload } from '@baton/core/models/notification';
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/useSession';
 import { openConversation } from '../../lib/navigation';
 import { showToast } from '../../lib/toast';
@@ -11,7 +11,6 @@ import { switchWorkspace } from '../../sync/session.sync';
 import { Banner } from '../ui/Banner';
 
 export function PushBanner(): ReactNode {
-  const { t } = useTranslation();
   const { workspaceId } = useSession();
   const push = usePushStore((state) => state.visiblePush);
   if (!push) return null;

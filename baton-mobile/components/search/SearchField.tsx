@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 
@@ -10,7 +10,6 @@ interface Props {
 }
 
 export function SearchField({ value, error, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Field
       label={t('search.label')}

@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useScrollReset } from '../../hooks/useScrollReset';
@@ -16,7 +16,6 @@ import { Text } from '../ui/Text';
 import { SearchHitRow } from './SearchHitRow';
 
 function SearchPlaceholder({ search }: { search: SearchResult }): ReactElement {
-  const { t } = useTranslation();
   if (search.isSearching) return <Skeleton />;
   // The wrapper aligns the message to the top, where the keyboard does not cover it.
   return (
@@ -35,7 +34,6 @@ interface Props {
 }
 
 export function SearchResults({ query }: Props): ReactElement {
-  const { t } = useTranslation();
   const search = useSearch(query);
   const listRef = useScrollReset(search.query);
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ProfileForm } from '../../hooks/useProfileForm';
 import { pickAvatar } from '../../services/avatar.service';
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function AvatarField({ control, disabled }: Props): ReactElement {
-  const { t } = useTranslation();
   const name = useWatch({ control, name: 'display_name' });
   const { value: avatarUrl, onChange } = useController({ control, name: 'avatar_url' }).field;
   const pickMutation = useMutation({

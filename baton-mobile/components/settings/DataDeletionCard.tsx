@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { showErrorToast } from '../../lib/toast';
 import { useSettingsStore } from '../../store/settings.store';
@@ -12,7 +12,6 @@ import { SettingsCard } from '../ui/SettingsCard';
 import { SettingsRow } from '../ui/SettingsRow';
 
 export function DataDeletionCard(): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const deletionRequest = useSettingsStore((state) => state.deletionRequest);
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { showToast } from '../../lib/toast';
@@ -10,7 +10,6 @@ import { Text } from '../ui/Text';
 
 /** Offers the system permission while it can be requested, and warns once it is denied. */
 export function NotificationPermissionNotice(): ReactElement | null {
-  const { t } = useTranslation();
   const { permission, requestPermission } = useNotificationPermission();
 
   function handleOpenSettings(): void {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsLive } from '../../hooks/useIsLive';
 import { showErrorToast } from '../../lib/toast';
 import { useSettingsStore } from '../../store/settings.store';
@@ -16,7 +16,6 @@ const PREF_ROWS = [
 ] as const;
 
 export function NotificationPrefsCard(): ReactElement {
-  const { t } = useTranslation();
   const prefs = useSettingsStore((state) => state.notificationPrefs);
   const isLive = useIsLive();
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsLive } from '../../hooks/useIsLive';
 import { useMember } from '../../hooks/useMember';
@@ -16,7 +16,6 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function ProfileCard(): ReactElement {
-  const { t } = useTranslation();
   const member = useMember(useSession().memberId);
   const isLive = useIsLive();
   if (!member) return <Skeleton rowCount={2} />;

@@ -1,6 +1,6 @@
 import type { Member } from '@baton/core/models/member';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useProfileForm } from '../../hooks/useProfileForm';
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function ProfileEditor({ member }: Props): ReactElement {
-  const { t } = useTranslation();
   const { control, isDirty, isSaving, submitForm } = useProfileForm(member);
   const isDisabled = useIsOffline() || isSaving;
 

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showToast } from '../../lib/toast';
 import { saveThemePreference, useThemeStore, type ThemePreference } from '../../store/theme.store';
@@ -7,7 +7,6 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { SettingsCard } from '../ui/SettingsCard';
 
 export function ThemeCard(): ReactElement {
-  const { t } = useTranslation();
   const preference = useThemeStore((state) => state.preference);
 
   function handleChange(value: ThemePreference): void {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { copyText } from '../../lib/clipboard';
 import { getDependencies } from '../../lib/dependencies';
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function WidgetSnippetCard({ widgetKey }: Props): ReactElement {
-  const { t } = useTranslation();
   const { widgetScriptUrl } = getDependencies();
   const snippet = `<script src="${widgetScriptUrl}" data-widget-key="${widgetKey}" async></script>`;
 

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsAdmin } from '../../hooks/useSession';
 import { useSessionStore } from '../../store/session.store';
 import { SettingsCard } from '../ui/SettingsCard';
 import { SettingsRow } from '../ui/SettingsRow';
 
 export function WorkspaceCard(): ReactElement | null {
-  const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const canSwitch = useSessionStore((state) => (state.memberships?.length ?? 0) > 1);
   if (!isAdmin && !canSwitch) return null;

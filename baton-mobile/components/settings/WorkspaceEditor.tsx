@@ -1,6 +1,6 @@
 import type { Workspace } from '@baton/core/models/workspace';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useWorkspaceForm } from '../../hooks/useWorkspaceForm';
 import { FormScreen } from '../layout/FormScreen';
@@ -13,7 +13,6 @@ interface Props {
 }
 
 export function WorkspaceEditor({ workspace }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { control, isDirty, isSaving, submitForm } = useWorkspaceForm(workspace);
 

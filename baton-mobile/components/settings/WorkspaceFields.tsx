@@ -1,8 +1,8 @@
 import { MAX_LENGTH } from '@baton/core/limits';
 import { countCharacters } from '@baton/core/text/characters';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { WorkspaceForm } from '../../hooks/useWorkspaceForm';
 import { FieldMessage } from '../ui/FieldMessage';
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function WorkspaceFields(props: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <View className="gap-5 p-4">
       <FormField
@@ -41,7 +40,6 @@ export function WorkspaceFields(props: Props): ReactElement {
 }
 
 function DefaultModeField({ control, disabled }: Props): ReactElement {
-  const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'default_mode' }).field;
   return (
     <View className="gap-0.5">
@@ -65,7 +63,6 @@ function DefaultModeField({ control, disabled }: Props): ReactElement {
 }
 
 function AiInstructionsField({ control, disabled }: Props): ReactElement {
-  const { t } = useTranslation();
   const instructions = useWatch({ control, name: 'ai_instructions' });
   return (
     <FormField

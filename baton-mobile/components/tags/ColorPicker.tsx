@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PALETTE } from '../../constants/theme';
 import { Touchable } from '../ui/Touchable';
@@ -13,7 +13,6 @@ interface Props {
 }
 
 export function ColorPicker({ value, disabled, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('tags.color')} className="flex-row flex-wrap gap-y-1">
       {COLOR_NAMES.map((colorName) => {

@@ -1,6 +1,6 @@
 import type { Tag } from '@baton/core/models/tag';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDeleteTag } from '../../hooks/useTags';
 import { showErrorToast, showToast } from '../../lib/toast';
 import { Dialog } from '../ui/Dialog';
@@ -11,7 +11,6 @@ interface Props {
 }
 
 export function DeleteTagDialog({ tag, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const { mutate: deleteTag, isPending } = useDeleteTag();
 
   function handleConfirm(): void {

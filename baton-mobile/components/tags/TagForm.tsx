@@ -1,8 +1,8 @@
 import { tagFieldsSchema, type Tag, type TagFields } from '@baton/core/models/tag';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PALETTE } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -23,7 +23,6 @@ interface Props {
 }
 
 export function TagForm({ tag, onSaved, onCancel }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const saveMutation = useSaveTag(tag?.id);
   const { control, formState, handleSubmit, setError, setValue } = useForm({

@@ -1,6 +1,6 @@
 import type { Tag } from '@baton/core/models/tag';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTags } from '../../hooks/useTags';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function TagList({ onEdit, onDelete }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { data: tags, error, refetch } = useTags();
 

@@ -1,7 +1,7 @@
 import type { DeletionRequest } from '@baton/core/models/member';
 import { format } from 'date-fns';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
 import { SettingsRow } from '../ui/SettingsRow';
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function DeletionRequestRow({ request }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   // The directory still has a requester who has since been removed from the team.
   const member = useMember(request.member_id);

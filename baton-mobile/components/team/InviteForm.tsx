@@ -2,9 +2,9 @@ import { isRefusal } from '@baton/core/errors';
 import { emailSchema } from '@baton/core/models/fields';
 import { roleSchema } from '@baton/core/models/member';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export function InviteForm({ onInvited }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { control, formState, handleSubmit, setError } = useForm<z.infer<typeof invitationSchema>>({
     resolver: zodResolver(invitationSchema),

@@ -1,6 +1,6 @@
 import { hasAccess, type Member } from '@baton/core/models/member';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/useSession';
 import { useTeamMutation, type TeamMutationName } from '../../hooks/useTeam';
 import { showErrorToast, showToast } from '../../lib/toast';
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function RemoveMemberDialog({ member, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   const { memberId } = useSession();
   const name = getMemberLabel(member);
   const messageKey = hasAccess(member) ? 'team.remove.message' : 'team.remove.inviteeMessage';
@@ -32,7 +31,6 @@ export function RemoveMemberDialog({ member, onClose }: Props): ReactElement {
 }
 
 export function DemoteSelfDialog({ member, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <CommandDialog
       command="setRole"
@@ -47,7 +45,6 @@ export function DemoteSelfDialog({ member, onClose }: Props): ReactElement {
 }
 
 export function CompleteDeletionDialog({ member, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <CommandDialog
       command="completeDeletion"

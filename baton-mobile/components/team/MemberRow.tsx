@@ -1,6 +1,6 @@
 import { hasAccess, type Member } from '@baton/core/models/member';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { getMemberLabel } from '../../utils/member-name';
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function MemberRow({ member, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
   const { memberId } = useSession();
   const delivery = hasAccess(member) ? null : (member.invitation_delivery ?? 'sent');
   const presence = hasAccess(member) ? member.availability : undefined;

@@ -1,6 +1,6 @@
 import { hasAccess, type Member, type Role } from '@baton/core/models/member';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
@@ -37,7 +37,6 @@ interface ActionsProps extends Props {
 }
 
 function MemberActions({ member, onClose, onConfirmationRequest }: ActionsProps): ReactElement {
-  const { t } = useTranslation();
   const { memberId } = useSession();
 
   function closeWithToast(text: string): void {

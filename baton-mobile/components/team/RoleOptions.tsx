@@ -1,6 +1,6 @@
 import type { Role } from '@baton/core/models/member';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SheetRow } from '../ui/SheetRow';
 
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function RoleOptions({ value, pendingRole, disabled, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('team.role')}>
       {ROLE_OPTIONS.map(({ role, icon }) => (

@@ -1,6 +1,6 @@
 import { hasAccess, type Member } from '@baton/core/models/member';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../hooks/useTeam';
 import { getErrorMessage } from '../../lib/error-message';
 import { getMemberLabel } from '../../utils/member-name';
@@ -16,7 +16,6 @@ function compareMembers(first: Member, second: Member): number {
 }
 
 export function TeamList(): ReactElement {
-  const { t } = useTranslation();
   const { data: team, error, refetch } = useTeam();
   const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
 

@@ -1,6 +1,6 @@
 import { getPendingAiTurn, isAiTurnPending } from '@baton/core/conversation/state';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -19,7 +19,6 @@ interface Props {
 
 /** The answer that the AI is writing, which the visitor has not received. */
 export function AiDraftBubble({ conversationId }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const conversation = useConversationStore((state) => state.conversationsById[conversationId]);
   const draft = useAiDraftStore((drafts) => drafts[conversationId]);
   const isTakingOver = useIsControlPending(conversationId, 'mode');

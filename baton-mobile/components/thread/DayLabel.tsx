@@ -1,6 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { formatDayLabel } from '../../utils/message-time';
@@ -11,13 +10,12 @@ interface Props {
 }
 
 export function DayLabel({ time }: Props): ReactElement {
-  const { t } = useTranslation();
   const now = useNow(millisecondsInMinute);
 
   return (
     <View className="items-center px-4 pb-1 pt-4">
       <Text variant="caption" weight="semibold" color="secondary">
-        {formatDayLabel(time, now, t)}
+        {formatDayLabel(time, now)}
       </Text>
     </View>
   );

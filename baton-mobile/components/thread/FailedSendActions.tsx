@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getSeenSeq } from '../../store/thread.store';
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function FailedSendActions({ conversationId, clientId }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 

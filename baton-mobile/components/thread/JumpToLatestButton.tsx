@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/useSession';
 import type { Thread } from '../../types/thread';
 import { countUnseenMessages } from '../../utils/thread';
@@ -13,7 +13,6 @@ interface Props {
 }
 
 export function JumpToLatestButton({ thread, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
   const { memberId } = useSession();
   const unseenCount = countUnseenMessages(thread, memberId);
   const unseenLabel = unseenCount > 0 ? t('thread.unseenCount', { count: unseenCount }) : null;

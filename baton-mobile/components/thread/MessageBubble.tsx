@@ -1,6 +1,6 @@
 import { FORMER_MEMBER_NAME } from '@baton/core/models/member';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { useMember } from '../../hooks/useMember';
 import { copyMessage } from '../../lib/clipboard';
@@ -29,14 +29,12 @@ interface Props {
 }
 
 function useSenderLabel({ variant, senderId, senderName }: BubbleRow): string {
-  const { t } = useTranslation();
   const name = useMember(senderId)?.display_name ?? senderName ?? FORMER_MEMBER_NAME;
   if (variant === 'operator') return name;
   return variant === 'note' ? t('thread.noteFrom', { name }) : t(`thread.${variant}`);
 }
 
 export function MessageBubble({ row }: Props): ReactElement {
-  const { t } = useTranslation();
   const { variant, body, delivery } = row;
   const { containerClass, detailColor } = BUBBLE_STYLES[variant];
   const sender = useSenderLabel(row);

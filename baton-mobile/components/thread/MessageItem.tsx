@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BubbleRow } from '../../utils/thread-rows';
 import { Text } from '../ui/Text';
 import { FailedSendActions } from './FailedSendActions';
@@ -11,8 +11,6 @@ interface Props {
 }
 
 export function MessageItem({ conversationId, row }: Props): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <>
       <MessageBubble row={row} />

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { t } from 'i18next';
 import { useDeferredValue, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { LIST_KEYBOARD_PROPS } from '../../constants/list';
@@ -42,7 +42,6 @@ export function MessageList({
   listRef,
   onShowLatest,
 }: MessageListProps): ReactElement {
-  const { t } = useTranslation();
   const rows = useThreadRows(conversationId, thread);
   const {
     initialIndex,

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { PageStatus } from '../../types/thread';
@@ -14,7 +14,6 @@ interface Props {
 
 /** Has the same height in every status, so that loading a page does not move the messages. */
 export function PageStatusRow({ status, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
 
   return (

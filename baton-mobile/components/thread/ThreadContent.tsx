@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { retryFailedListeners } from '../../lib/listener-recovery';
 import { useOutboxStore } from '../../store/outbox.store';
 import { useThreadStore } from '../../store/thread.store';
@@ -11,7 +11,6 @@ import { ThreadPlaceholder } from './ThreadPlaceholder';
 type Props = Omit<MessageListProps, 'thread'>;
 
 export function ThreadContent(props: Props): ReactElement {
-  const { t } = useTranslation();
   const thread = useThreadStore((threads) => threads[props.conversationId] ?? EMPTY_THREAD);
   const outboxCount = useOutboxStore((outboxes) => outboxes[props.conversationId]?.length ?? 0);
 

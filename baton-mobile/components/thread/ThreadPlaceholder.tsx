@@ -1,12 +1,11 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { EmptyState } from '../ui/EmptyState';
 
 /** Stands in for a conversation that is neither loaded nor cached. */
 export function ThreadPlaceholder(): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
 
   if (isOffline) return <EmptyState icon="cloud-offline-outline" message={t('thread.notSaved')} />;

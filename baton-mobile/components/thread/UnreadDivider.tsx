@@ -1,11 +1,9 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../ui/Text';
 
 export function UnreadDivider(): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <View className="flex-row items-center gap-3 px-4 pb-1 pt-3">
       <View className="h-px flex-1 bg-accent opacity-40" />

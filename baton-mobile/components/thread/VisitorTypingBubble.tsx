@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePresence } from '../../hooks/usePresence';
 import { BUBBLE_STYLES } from './bubble-styles';
@@ -10,7 +10,6 @@ interface Props {
 }
 
 export function VisitorTypingBubble({ conversationId }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const { isVisitorTyping } = usePresence(conversationId);
 
   if (!isVisitorTyping) return null;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,6 @@ interface Props {
 
 /** Floats below the status bar and calls `onDismiss` after `VISIBLE_DURATION_MS`. */
 export function Banner({ title, body, avatarName, onPress, onDismiss }: Props): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const handleTimeout = useEffectEvent(onDismiss);
 

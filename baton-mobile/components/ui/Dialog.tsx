@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useDialogQueue } from '../../hooks/useDialogQueue';
@@ -34,7 +34,6 @@ export function Dialog({
   onCancel,
   onDismiss,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const isPresented = useDialogQueue(isOpen);
 
   function handleDismiss(): void {

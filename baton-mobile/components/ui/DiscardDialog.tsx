@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dialog } from './Dialog';
 
 interface Props {
@@ -9,7 +9,6 @@ interface Props {
 }
 
 export function DiscardDialog(props: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Dialog
       title={t('common.unsavedChanges.title')}

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -9,7 +9,6 @@ interface Props {
 }
 
 export function ErrorState({ message, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <EmptyState icon="alert-circle-outline" message={message}>
       <Button

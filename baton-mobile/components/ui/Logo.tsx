@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import logoImage from '../../assets/logo.png';
 
 interface Props {
@@ -8,7 +8,6 @@ interface Props {
 }
 
 export function Logo({ size = 72 }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Image
       source={logoImage}

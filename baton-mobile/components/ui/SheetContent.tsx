@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { t } from 'i18next';
 import { useId, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseRequest } from '../../hooks/useCloseRequest';
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function SheetContent({ title, onCloseRequest, children }: Props): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const dialogId = useId();
   useCloseRequest(dialogId, onCloseRequest);

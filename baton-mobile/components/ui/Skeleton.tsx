@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface Props {
@@ -8,7 +8,6 @@ interface Props {
 
 /** Placeholder rows for a list's first load. */
 export function Skeleton({ rowCount = 6 }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <View
       accessible

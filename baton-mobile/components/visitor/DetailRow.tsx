@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function DetailRow({ label, value, caption, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
   const textColor = value === null ? 'secondary' : 'primary';
   const content = (
     <>

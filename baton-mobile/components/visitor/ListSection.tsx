@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { SectionTitle } from './SectionTitle';
@@ -14,7 +14,6 @@ interface Props {
 
 /** Shows the first `COLLAPSED_ROW_COUNT` rows until the user expands the section. */
 export function ListSection({ title, emptyMessage, children: rows }: Props): ReactElement {
-  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   const hiddenCount = rows.length - visibleRows.length;

@@ -1,6 +1,6 @@
 import type { PageView, Visitor } from '@baton/core/models/visitor';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openLink } from '../../lib/links';
 import {
   findExternalReferrer,
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function VisitorFields({ visitor, pageViews }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <SectionTitle title={t('visitor.details')} />

@@ -1,7 +1,7 @@
 import type { Conversation } from '@baton/core/models/conversation';
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePresence } from '../../hooks/usePresence';
 import { useVisitorDetails } from '../../hooks/useVisitorDetails';
@@ -21,7 +21,6 @@ export function VisitorSheet({
   isOpen,
   onClose,
 }: ConversationSheetProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} title={t('visitor.title')} onClose={onClose}>
       <VisitorIdentity conversation={conversation} />
@@ -31,7 +30,6 @@ export function VisitorSheet({
 }
 
 function VisitorIdentity({ conversation }: { conversation: Conversation }): ReactElement {
-  const { t } = useTranslation();
   const { isVisitorOnline } = usePresence(conversation.id);
   const name = conversation.visitor_label;
   return (
@@ -51,7 +49,6 @@ function VisitorDetails({
   conversation,
   onClose,
 }: Omit<ConversationSheetProps, 'isOpen'>): ReactElement {
-  const { t } = useTranslation();
   const details = useVisitorDetails(conversation.workspace_id, conversation.visitor_id);
 
   function openPastConversation(id: string): void {

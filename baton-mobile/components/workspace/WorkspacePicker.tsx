@@ -1,6 +1,6 @@
 import type { Membership } from '@baton/core/models/member';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSessionStore } from '../../store/session.store';
 import { SignOutButton } from '../auth/SignOutButton';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function WorkspacePicker({ activeWorkspaceId, onSelect }: Props): ReactElement {
-  const { t } = useTranslation();
   const email = useSessionStore((state) => state.user?.email);
   const memberships = useSessionStore((state) => state.memberships);
   const isSwitching = activeWorkspaceId !== null;
@@ -53,7 +52,6 @@ interface RowProps {
 }
 
 function WorkspaceRow({ membership, isActive, onPress }: RowProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Touchable
       className="flex-row items-center gap-3 border-hairline border-b-hair px-4 py-3"

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { BinaryToTextEncoding } from 'node:crypto';
 import * as mockNodeCrypto from 'node:crypto';
 import 'react-native-gesture-handler/jestSetup';
+import '../../lib/i18n';
 import { firestoreSdk as mockFirestoreSdk } from './fake-firestore';
 import { handleRequest, resetEndpoints } from './fake-server';
 import { seedWorkspace } from './fake-workspace';

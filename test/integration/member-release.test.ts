@@ -92,8 +92,25 @@ describe('a removed member’s resolved conversation', () => {
     expect(await readConversation()).toEqual({
       ...previous,
       assignee_id: null,
+      seq: previous.seq + 1,
       updated_at: previous.updated_at + 1,
     });
+  });
+
+  it('is unassigned with a system message', async () => {
+    await backend.runJobs('release_member');
+
+    expect(await readLastMessage()).toMatchObject({ body: 'Unassigned' });
+  });
+
+  it('is unassigned without an alert', async () => {
+    const previousNotifications = await backend.store.readNotifications(workspace.id, admin.id);
+
+    await backend.runJobs('release_member');
+
+    expect(await backend.store.readNotifications(workspace.id, admin.id)).toEqual(
+      previousNotifications,
+    );
   });
 
   it('is unassigned when the visitor reopens it', async () => {

@@ -1,5 +1,3 @@
-import { BULK_PAGE_SIZE } from '@baton/backend/repositories/bulk-update';
-import { getConversationRef } from '@baton/backend/repositories/references';
 import { tagSchema } from '@baton/core/models/tag';
 import { getWorkspaceCollectionPath } from '@baton/core/paths';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -120,8 +118,21 @@ describe('a conversation’s tags', () => {
     expect(await readConversation()).toEqual({
       ...previous,
       tag_ids: [refundTagId],
+      seq: previous.seq + 1,
       updated_at: previous.updated_at + 1,
     });
+  });
+
+  it('record a tag’s deletion in one system message', async () => {
+    const { conversation } = await addTag(vipTagId);
+
+    await deleteTag(vipTagId);
+    await backend.runJobs('detach_tag');
+
+    const messages = await backend.store.readMessages(workspace.id, conversation_id);
+    expect(messages.slice(conversation.seq)).toMatchObject([
+      { seq: conversation.seq + 1, body: 'Tag “vip” was deleted from the workspace' },
+    ]);
   });
 
   it('lose a tag whose addition commits just before its deletion', async () => {
@@ -139,14 +150,10 @@ describe('a conversation’s tags', () => {
     expect(await getOutcome(addTag(vipTagId))).toBe('NOT_FOUND');
   });
 
-  it('lose a deleted tag in more conversations than one batch holds', async () => {
-    const { conversation } = await addTag(vipTagId);
-    const batch = db.batch();
-    for (let index = 0; index < BULK_PAGE_SIZE; index += 1) {
-      const id = `copy-${index}`;
-      batch.create(getConversationRef(db, workspace.id, id), { ...conversation, id });
-    }
-    await batch.commit();
+  it('lose a deleted tag in every conversation', async () => {
+    await addTag(vipTagId);
+    conversation_id = (await workspace.createConversation()).id;
+    await addTag(vipTagId);
 
     await deleteTag(vipTagId);
     await backend.runJobs('detach_tag');

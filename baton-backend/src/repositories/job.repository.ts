@@ -1,4 +1,5 @@
 import { pushPayloadSchema } from '@baton/core/models/notification';
+import { tagSchema } from '@baton/core/models/tag';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { createConverter } from './references';
@@ -41,7 +42,7 @@ const taskSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('release_member'), ...memberTask }),
   z.object({ type: z.literal('erase_member'), ...memberTask }),
-  z.object({ type: z.literal('detach_tag'), ...workspaceTask, tag_id: z.string() }),
+  z.object({ type: z.literal('detach_tag'), ...workspaceTask, tag: tagSchema }),
 ]);
 export type Task = z.infer<typeof taskSchema>;
 export type TaskOf<Type extends Task['type']> = Extract<Task, { type: Type }>;

@@ -6,7 +6,8 @@ import type { Conversation } from '@baton/core/models/conversation';
 import { FORMER_MEMBER_NAME, type Member } from '@baton/core/models/member';
 import { getMessageDocumentId } from '@baton/core/models/message';
 import type { Workspace } from '@baton/core/models/workspace';
-import type { Timestamp } from 'firebase-admin/firestore';
+import type { Query, Timestamp } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import type { BackendContext } from '../context';
 import { enqueueJob } from '../repositories/job.repository';
 import {
@@ -25,6 +26,8 @@ import {
 } from '../repositories/unit-of-work';
 import { stageAlert } from './notification.service';
 import { stageVisitorView } from './visitor-view.service';
+
+const BULK_ACTION_CONCURRENCY = 20;
 
 export interface LoadedConversation {
   workspace: Workspace;
@@ -105,6 +108,19 @@ export async function stageChange(
       stageAlert(context, writer, { workspace: loaded.workspace, conversation, alert }),
     ),
   ]);
+}
+
+/** Commits each conversation separately, so that a write conflict in one does not delay the others. */
+export async function applyServerActionToAll(
+  context: BackendContext,
+  workspaceId: string,
+  query: Query<Conversation>,
+  action: Action,
+): Promise<void> {
+  const { docs } = await query.select().get();
+  await pMap(docs, ({ id }) => applyServerAction(context, workspaceId, id, action), {
+    concurrency: BULK_ACTION_CONCURRENCY,
+  });
 }
 
 /** Applies an action of the AI, the sweep or a job. These actions are idempotent, so they leave no receipt. */

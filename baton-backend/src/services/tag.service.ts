@@ -4,11 +4,10 @@ import { RefusalError } from '@baton/core/errors';
 import type { Tag } from '@baton/core/models/tag';
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
-import { updateInPages } from '../repositories/bulk-update';
-import { patchConversation } from '../repositories/conversation.repository';
 import { enqueueJob, type TaskOf } from '../repositories/job.repository';
 import { getCollection, getWorkspaceRef } from '../repositories/references';
 import { requireData } from '../repositories/unit-of-work';
+import { applyServerActionToAll } from './conversation.service';
 import { runAdminCommand } from './workspace-command.service';
 
 export async function createTag(
@@ -45,11 +44,14 @@ export function deleteTag(
   command: TeamCommand<'deleteTag'>,
 ): Promise<void> {
   const { workspace_id, tag_id } = command;
-  return runAdminCommand(context, uid, command, (transaction) => {
-    transaction.delete(getTagCollection(context, workspace_id).doc(tag_id));
+  return runAdminCommand(context, uid, command, async (transaction) => {
+    const ref = getTagCollection(context, workspace_id).doc(tag_id);
+    const tag = (await transaction.get(ref)).data();
+    if (!tag) return;
+    transaction.delete(ref);
     enqueueJob(context.db, transaction, {
       key: randomUUID(),
-      task: { type: 'detach_tag', workspace_id, tag_id },
+      task: { type: 'detach_tag', workspace_id, tag },
       now: context.getTime(),
     });
   });
@@ -57,19 +59,12 @@ export function deleteTag(
 
 /** Removes a deleted tag's id from every conversation. */
 export function detachTag(
-  { db, getTime }: BackendContext,
-  { workspace_id, tag_id }: TaskOf<'detach_tag'>,
+  context: BackendContext,
+  { workspace_id, tag }: TaskOf<'detach_tag'>,
 ): Promise<void> {
-  const conversations = getCollection(getWorkspaceRef(db, workspace_id), 'conversations');
-  return updateInPages(
-    conversations.where('tag_ids', 'array-contains', tag_id),
-    (writer, snapshots) => {
-      for (const snapshot of snapshots) {
-        const tag_ids = snapshot.data().tag_ids.filter((id) => id !== tag_id);
-        patchConversation(writer, snapshot, { tag_ids }, getTime());
-      }
-    },
-  );
+  const conversations = getCollection(getWorkspaceRef(context.db, workspace_id), 'conversations');
+  const query = conversations.where('tag_ids', 'array-contains', tag.id);
+  return applyServerActionToAll(context, workspace_id, query, { type: 'detachTag', tag });
 }
 
 function getTagCollection({ db }: BackendContext, workspaceId: string): CollectionReference<Tag> {

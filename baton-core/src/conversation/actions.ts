@@ -32,6 +32,7 @@ type ServerAction =
     }
   | { type: 'aiFailure'; turn: AiTurn }
   | { type: 'autoReturn' }
+  | { type: 'detachTag'; tag: Pick<Tag, 'id' | 'name'> }
   | { type: 'releaseMember'; memberId: string };
 
 /** A validated command whose references to members and tags have been resolved. */

@@ -50,6 +50,13 @@ export class ChangeBuilder {
     });
   }
 
+  /** Records `event` without moving the conversation in the inbox or making it unread. */
+  addSilentSystemMessage(event: SystemEvent): void {
+    const { last_message_at } = this.conversation;
+    this.addSystemMessage(event);
+    this.updateFields({ last_message_at });
+  }
+
   setPreview({ id, body, sender_type, sender_member_id, kind }: Message): void {
     this.updateFields({
       last_message_preview: createPreview(body),
@@ -91,14 +98,14 @@ export class ChangeBuilder {
       sender_name: senderId && (context.memberNames.get(senderId) ?? null),
       visible_to: fields.kind === 'reply' ? conversation.visitor_uid : null,
       // Server clocks differ between instances, and one action may append several messages.
-      created_at: Math.max(context.now, conversation.last_message_at + 1),
+      created_at: getNextUpdateTime(conversation, context.now),
       delivery: 'sent',
     };
     this.messages.push(message);
     this.updateFields({
       seq,
       last_message_at: message.created_at,
-      updated_at: getNextUpdateTime(conversation, message.created_at),
+      updated_at: message.created_at,
     });
     return message;
   }

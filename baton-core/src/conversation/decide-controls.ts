@@ -1,5 +1,5 @@
 import { MAX_TAGS_PER_CONVERSATION } from '../limits';
-import type { Message } from '../models/message';
+import type { Message, SystemEvent } from '../models/message';
 import { refuseAction, UNCHANGED, type ActionOf, type Decision } from './actions';
 import type { ChangeBuilder } from './change-builder';
 import { canReturnToAi } from './state';
@@ -131,19 +131,29 @@ export function decideRemoveTag(
   return change.toDecision();
 }
 
+export function decideDetachTag(change: ChangeBuilder, { tag }: ActionOf<'detachTag'>): Decision {
+  const { tag_ids } = change.conversation;
+  if (!tag_ids.includes(tag.id)) return UNCHANGED;
+
+  change.updateFields({ tag_ids: tag_ids.filter((tagId) => tagId !== tag.id) });
+  change.addSilentSystemMessage({ type: 'tag_deleted', tag_id: tag.id, tag_name: tag.name });
+  return change.toDecision();
+}
+
 export function decideReleaseMember(
   change: ChangeBuilder,
   { memberId }: ActionOf<'releaseMember'>,
 ): Decision {
-  const { assignee_id, holder_id } = change.conversation;
+  const { assignee_id, holder_id, status } = change.conversation;
   if (assignee_id !== memberId && holder_id !== memberId) return UNCHANGED;
 
   if (holder_id === memberId) change.updateFields({ holder_id: null });
   if (assignee_id === memberId) change.updateFields({ assignee_id: null });
-  const message = change.addSystemMessage(
-    assignee_id === memberId ? { type: 'unassigned', actor_id: null } : { type: 'holder_removed' },
-  );
-  alertIfUnattended(change, message);
+  const event: SystemEvent =
+    assignee_id === memberId ? { type: 'unassigned', actor_id: null } : { type: 'holder_removed' };
+  // Otherwise the member's whole history would move to the top of the inbox.
+  if (status === 'resolved') change.addSilentSystemMessage(event);
+  else alertIfUnattended(change, change.addSystemMessage(event));
   return change.toDecision();
 }
 

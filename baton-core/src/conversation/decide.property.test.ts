@@ -42,6 +42,7 @@ const ACTION_BUILDERS: ((parameters: Parameters, seen: Conversation) => Action)[
   ({ actorId, assigneeId }) => ({ type: 'assign', actorId, assigneeId }),
   ({ actorId, status }, seen) => ({ type: 'setStatus', actorId, status, seenSeq: seen.seq }),
   ({ actorId, tag, flag }) => ({ type: flag ? 'addTag' : 'removeTag', actorId, tag }),
+  ({ tag }) => ({ type: 'detachTag', tag }),
   ({ actorId }) => ({ type: 'releaseMember', memberId: actorId }),
   ({ flag }, seen) => buildAiAnswer(seen, { canRestart: flag }),
   ({ flag }, seen) =>
@@ -52,6 +53,8 @@ const ACTION_BUILDERS: ((parameters: Parameters, seen: Conversation) => Action)[
 interface Transition extends Change {
   previous: Conversation;
   action: Action;
+  /** Every message of the conversation, including this transition's. */
+  history: Message[];
 }
 
 const sequenceArbitrary = fc.record({
@@ -74,7 +77,7 @@ function assertInvariant(isSatisfied: (transition: Transition) => boolean) {
       const decision = chat.tryAction(action);
       if (decision.outcome !== 'changed') return true;
       states.push(decision.conversation);
-      return isSatisfied({ ...decision, previous, action });
+      return isSatisfied({ ...decision, previous, action, history: chat.messages });
     });
   });
   expect(() => fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT })).not.toThrow();
@@ -113,7 +116,7 @@ describe('every sequence of actions', { timeout: 60_000 }, () => {
       ({ previous, conversation, messages }) =>
         countEvents(messages, ['activated', 'resolved', 'reopened']) ===
           Number(previous.status !== conversation.status) &&
-        countEvents(messages, ['tag_added', 'tag_removed']) ===
+        countEvents(messages, ['tag_added', 'tag_removed', 'tag_deleted']) ===
           Math.abs(previous.tag_ids.length - conversation.tag_ids.length),
     );
   });
@@ -150,11 +153,8 @@ describe('every sequence of actions', { timeout: 60_000 }, () => {
   });
 
   it('gives each message a later time than the one before', () => {
-    assertInvariant(({ previous, messages }) =>
-      messages.every(
-        ({ created_at }, index) =>
-          created_at > (messages[index - 1]?.created_at ?? previous.last_message_at),
-      ),
+    assertInvariant(({ history }) =>
+      history.every(({ created_at }, index) => created_at > (history[index - 1]?.created_at ?? 0)),
     );
   });
 

@@ -5,6 +5,7 @@ import { decideAiAnswer, decideAiFailure } from './decide-ai';
 import {
   decideAddTag,
   decideAssign,
+  decideDetachTag,
   decideReleaseMember,
   decideRemoveTag,
   decideReturnToAi,
@@ -47,6 +48,8 @@ export function decideAction(
       return decideAddTag(change, action);
     case 'removeTag':
       return decideRemoveTag(change, action);
+    case 'detachTag':
+      return decideDetachTag(change, action);
     case 'releaseMember':
       return decideReleaseMember(change, action);
     case 'aiAnswer':

@@ -32,6 +32,8 @@ export function describeEvent(
       return `Tag “${event.tag_name}” added${byActor}`;
     case 'tag_removed':
       return `Tag “${event.tag_name}” removed${byActor}`;
+    case 'tag_deleted':
+      return `Tag “${event.tag_name}” was deleted from the workspace`;
     case 'ai_failed':
       return 'AI unavailable — needs a human';
     case 'ai_handoff':

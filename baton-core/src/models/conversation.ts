@@ -50,6 +50,7 @@ export const conversationSchema = z.object({
   escalated_seq: z.int(),
   last_operator_reply: z.object({ seq: z.int(), member_id: z.string() }).nullable(),
 
+  /** Orders the inbox and decides unread state. A silent system message does not change it. */
   last_message_at: timestampSchema,
   last_message_preview: z.string(),
   /** The message that `last_message_preview` was taken from. */
@@ -64,6 +65,7 @@ export const conversationSchema = z.object({
 
   last_operator_activity_at: timestampSchema.nullable(),
   created_at: timestampSchema,
+  /** Strictly increasing, and never earlier than a message's `created_at`. */
   updated_at: timestampSchema,
   resolved_at: timestampSchema.nullable(),
 });

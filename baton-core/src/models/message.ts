@@ -32,6 +32,7 @@ const systemEventSchema = z.discriminatedUnion('type', [
     tag_id: z.string(),
     tag_name: z.string(),
   }),
+  z.object({ type: z.literal('tag_deleted'), tag_id: z.string(), tag_name: z.string() }),
   z.object({ type: z.literal('auto_returned'), minutes: z.int() }),
   z.object({ type: z.literal('ai_handoff'), reason: z.string() }),
   z.object({ type: z.enum(['ai_failed', 'human_requested', 'holder_removed']) }),

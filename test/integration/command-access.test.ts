@@ -74,8 +74,6 @@ beforeAll(async () => {
   inviteeId = (await admin.run('inviteMember', { email, role: 'admin' })).member_id;
   const removedAdmin = await workspace.addMember({ name: 'Dara Singh', role: 'admin' });
   await admin.run('removeMember', { member_id: removedAdmin.id });
-  // The last admin could not request deletion.
-  await workspace.addMember({ name: 'Femi Adeyemi', role: 'admin' });
 
   const createRunner = ({ uid }: { uid: string }) =>
     createInProcessTeamRunner(context, { uid, email }, workspace.id);

@@ -11,14 +11,11 @@ export function getDeletionRequestRef(
   return getCollection(getWorkspaceRef(db, workspaceId), 'deletion_requests').doc(memberId);
 }
 
-/** The members, in all workspaces, whose pending request was made at or before `cutoffTime`. */
-export async function listPendingDeletions(
-  db: Firestore,
-  cutoffTime: number,
-): Promise<MemberKey[]> {
+/** The members, in all workspaces, whose pending request is due at `now`. */
+export async function listDueDeletions(db: Firestore, now: number): Promise<MemberKey[]> {
   const { docs } = await getCollectionGroup(db, 'deletion_requests')
     .where('state', '==', 'pending')
-    .where('requested_at', '<=', new Date(cutoffTime))
+    .where('due_at', '<=', new Date(now))
     .get();
   return docs.flatMap(({ id, ref }) => {
     const workspaceRef = ref.parent.parent;

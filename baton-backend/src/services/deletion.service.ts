@@ -7,17 +7,19 @@ import pMap from 'p-map';
 import type { BackendContext } from '../context';
 import {
   getDeletionRequestRef,
-  listPendingDeletions,
+  listDueDeletions,
 } from '../repositories/deletion-request.repository';
 import { enqueueJob } from '../repositories/job.repository';
 import type { MemberKey } from '../repositories/member.repository';
 import { getMemberRef } from '../repositories/references';
 import { requireData } from '../repositories/unit-of-work';
 import { eraseMember } from './erasure.service';
-import { assertNotLastAdmin, stageRemoval } from './member.service';
+import { stageRemoval } from './member.service';
 import { runAdminCommand, runWorkspaceCommand } from './workspace-command.service';
 
 export const AUTOMATIC_DELETION_DELAY_MS = 7 * 24 * 60 * 60 * 1000;
+/** The last admin's request waits for another admin. The sweep checks for one at this interval. */
+export const LAST_ADMIN_RETRY_DELAY_MS = 60 * 60 * 1000;
 
 const DELETION_CONCURRENCY = 5;
 
@@ -31,12 +33,13 @@ export function requestDeletion(
     const ref = getDeletionRequestRef(db, actor.workspace_id, actor.id);
     // A repeated request must not postpone the automatic deletion.
     if ((await transaction.get(ref)).exists) return;
-    await assertNotLastAdmin(db, transaction, actor);
+    const now = context.getTime();
     transaction.create(ref, {
       id: actor.id,
       member_id: actor.id,
-      requested_at: context.getTime(),
+      requested_at: now,
       state: 'pending',
+      due_at: now + AUTOMATIC_DELETION_DELAY_MS,
     });
   });
 }
@@ -65,10 +68,7 @@ export function completeDeletion(
 
 /** A request stays pending until its erasure ends, so the next sweep resumes an interrupted one. */
 export async function completeOverdueDeletions(context: BackendContext): Promise<void> {
-  const keys = await listPendingDeletions(
-    context.db,
-    context.getTime() - AUTOMATIC_DELETION_DELAY_MS,
-  );
+  const keys = await listDueDeletions(context.db, context.getTime());
   await pMap(keys, (key) => completeOverdueDeletion(context, key), {
     concurrency: DELETION_CONCURRENCY,
     stopOnError: false,
@@ -80,9 +80,10 @@ async function completeOverdueDeletion(context: BackendContext, key: MemberKey):
   try {
     await db.runTransaction((transaction) => stageProfileErasure(db, transaction, key));
   } catch (error: unknown) {
-    // The request waits until the workspace has another admin.
-    if (isRefusal(error, 'LAST_ADMIN')) return;
-    throw error;
+    if (!isRefusal(error, 'LAST_ADMIN')) throw error;
+    const due_at = new Date(context.getTime() + LAST_ADMIN_RETRY_DELAY_MS);
+    await getDeletionRequestRef(db, key.workspace_id, key.member_id).update({ due_at });
+    return;
   }
   await eraseMember(context, key);
 }

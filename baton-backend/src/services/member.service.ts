@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TeamCommand } from '@baton/core/commands/team';
 import { RefusalError } from '@baton/core/errors';
-import { hasAccess, type Member } from '@baton/core/models/member';
+import { isLastAdmin, type Member } from '@baton/core/models/member';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { enqueueJob } from '../repositories/job.repository';
@@ -75,15 +75,15 @@ export async function requireActiveMember(
 }
 
 /** Locks the other admins, so that two admins cannot give up their role concurrently. */
-export async function assertNotLastAdmin(
+async function assertNotLastAdmin(
   db: Firestore,
   transaction: Transaction,
   member: Member,
 ): Promise<void> {
-  if (member.role !== 'admin' || !hasAccess(member)) return;
+  if (member.role !== 'admin') return;
   const { docs } = await transaction.get(
     queryActiveMembers(db, member.workspace_id).where('role', '==', 'admin'),
   );
-  const hasOtherAdmin = docs.some((admin) => admin.id !== member.id && hasAccess(admin.data()));
-  if (!hasOtherAdmin) throw new RefusalError({ code: 'LAST_ADMIN' });
+  const admins = docs.map((snapshot) => snapshot.data());
+  if (isLastAdmin(member, admins)) throw new RefusalError({ code: 'LAST_ADMIN' });
 }

@@ -46,10 +46,21 @@ export const deletionRequestSchema = z.object({
   member_id: z.string(),
   requested_at: timestampSchema,
   state: z.enum(['pending', 'done']),
+  /** When the sweep next tries to complete a pending request. */
+  due_at: timestampSchema,
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
 /** True if the member has joined and has not been removed. */
 export function hasAccess(member: Member): boolean {
   return member.active && member.joined_at !== null;
+}
+
+/** True if `member` is the only admin among `members`. An invitee does not count as one. */
+export function isLastAdmin(member: Member, members: Member[]): boolean {
+  return isJoinedAdmin(member) && members.filter(isJoinedAdmin).every(({ id }) => id === member.id);
+}
+
+function isJoinedAdmin(member: Member): boolean {
+  return member.role === 'admin' && hasAccess(member);
 }

@@ -13,9 +13,15 @@ import type { SeedVisitor } from './types';
 import { AI_ANSWERED_VISITORS } from './visitors/ai-answered';
 import { BOOKSHOP_VISITORS } from './visitors/bookshop';
 import { ESCALATED_VISITORS } from './visitors/escalated';
+import { HANDLED_VISITORS } from './visitors/handled';
 import { RESOLVED_VISITORS } from './visitors/resolved';
 
-const SHOP_VISITORS = [...ESCALATED_VISITORS, ...AI_ANSWERED_VISITORS, ...RESOLVED_VISITORS];
+const SHOP_VISITORS = [
+  ...ESCALATED_VISITORS,
+  ...HANDLED_VISITORS,
+  ...AI_ANSWERED_VISITORS,
+  ...RESOLVED_VISITORS,
+];
 const CONCURRENCY = 8;
 
 /** Creates the test logins, their workspaces and the sample conversations. */

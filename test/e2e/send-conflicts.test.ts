@@ -1,10 +1,35 @@
 import { expect } from '../support/fixtures';
-import { pauseCommand } from '../support/paused-command';
+import { pauseCommand, type PausedCommand } from '../support/paused-command';
 import { waitForMessage } from '../support/store';
-import { test } from '../support/thread-fixtures';
+import { test as baseTest } from '../support/thread-fixtures';
+import type { ThreadPage } from './pages/thread';
 
 const REPLY = 'It ships today.';
+const COLLEAGUE_REPLY = 'Let me check.';
 const CLOCK_SKEW_MS = 5 * 60_000;
+
+interface RaceFixtures {
+  thread: ThreadPage;
+  /** The next `sendMessage` request of `thread`. */
+  pausedSend: PausedCommand;
+  sendColleagueReply: (fields?: { take_over: boolean }) => Promise<unknown>;
+}
+
+const test = baseTest.extend<RaceFixtures>({
+  thread: async ({ conversation, openThread }, provide) =>
+    provide(await openThread(conversation.id)),
+  pausedSend: async ({ thread }, provide) =>
+    provide(await pauseCommand(thread.page, 'sendMessage')),
+  sendColleagueReply: ({ conversation, workspace }, provide) =>
+    provide((fields) =>
+      workspace.admin.run('sendMessage', {
+        conversation_id: conversation.id,
+        kind: 'reply',
+        body: COLLEAGUE_REPLY,
+        ...fields,
+      }),
+    ),
+});
 
 test(
   'asks before a reply in AI mode, then takes over and delivers it',
@@ -43,20 +68,14 @@ test('orders question, takeover and reply when the device clock is five minutes 
 });
 
 test('returns the text to the composer when a colleague takes over first', async ({
-  workspace,
   conversation,
-  openThread,
+  thread,
+  pausedSend,
+  sendColleagueReply,
   readMemberBodies,
 }) => {
-  const thread = await openThread(conversation.id);
-  const pausedSend = await pauseCommand(thread.page, 'sendMessage');
   await thread.takeOverAndSend(REPLY);
-  await workspace.admin.run('sendMessage', {
-    conversation_id: conversation.id,
-    kind: 'reply',
-    body: 'Let me check.',
-    take_over: true,
-  });
+  await sendColleagueReply({ take_over: true });
   await pausedSend.resume();
 
   await expect(
@@ -64,7 +83,7 @@ test('returns the text to the composer when a colleague takes over first', async
   ).toBeVisible();
   await expect(thread.input).toHaveValue(REPLY);
   await expect(thread.getBubble(REPLY)).toBeHidden();
-  expect(await readMemberBodies(conversation.id)).toEqual(['Let me check.']);
+  expect(await readMemberBodies(conversation.id)).toEqual([COLLEAGUE_REPLY]);
 });
 
 test.describe('in a conversation that the member holds', () => {
@@ -75,11 +94,10 @@ test.describe('in a conversation that the member holds', () => {
   test('asks to take over when a handback commits first, and Cancel keeps the text', async ({
     workspace,
     conversation,
-    openThread,
+    thread,
+    pausedSend,
     readMemberBodies,
   }) => {
-    const thread = await openThread(conversation.id);
-    const pausedSend = await pauseCommand(thread.page, 'sendMessage');
     await thread.sendReply(REPLY);
     await workspace.admin.run('returnToAi', { conversation_id: conversation.id });
     await pausedSend.resume();
@@ -90,22 +108,17 @@ test.describe('in a conversation that the member holds', () => {
   });
 
   test('asks before sending a reply that crossed with the reply of a colleague', async ({
-    workspace,
     conversation,
-    openThread,
+    thread,
+    pausedSend,
+    sendColleagueReply,
     readMemberBodies,
   }) => {
-    const thread = await openThread(conversation.id);
-    const pausedSend = await pauseCommand(thread.page, 'sendMessage');
     await thread.sendReply(REPLY);
-    await workspace.admin.run('sendMessage', {
-      conversation_id: conversation.id,
-      kind: 'reply',
-      body: 'Let me check.',
-    });
+    await sendColleagueReply();
     await pausedSend.resume();
     await thread.answerDialog('Ana Reyes just replied. Send anyway?', 'Send anyway');
 
-    await expect.poll(() => readMemberBodies(conversation.id)).toEqual(['Let me check.', REPLY]);
+    await expect.poll(() => readMemberBodies(conversation.id)).toEqual([COLLEAGUE_REPLY, REPLY]);
   });
 });

@@ -2,11 +2,16 @@ import { SEND_TIMEOUT_MS } from '@baton/core/limits';
 import { expect } from '../support/fixtures';
 import { pauseCommand } from '../support/paused-command';
 import { appendVisitorMessages } from '../support/message-history';
-import { test } from '../support/thread-fixtures';
+import { test as baseTest } from '../support/thread-fixtures';
 import { InboxPage } from './pages/inbox';
 import type { ThreadPage } from './pages/thread';
 
 const REPLY = 'It ships today.';
+
+const test = baseTest.extend<{ thread: ThreadPage }>({
+  thread: async ({ conversation, link, openThread }, provide) =>
+    provide(await openThread(conversation.id, { proxy: link.proxy })),
+});
 
 test.use({ workspaceSettings: { default_mode: 'human' } });
 
@@ -61,12 +66,7 @@ test('fills the gap after an outage in which more than one page arrived', async 
     .toEqual(expectedBodies.map((body) => expect.stringContaining(`: ${body},`)));
 });
 
-test('shows cached messages after a restart with no connection', async ({
-  conversation,
-  openThread,
-  link,
-}) => {
-  const thread = await openThread(conversation.id, { proxy: link.proxy });
+test('shows cached messages after a restart with no connection', async ({ thread, link }) => {
   link.disconnect();
   await thread.page.reload();
 
@@ -75,11 +75,10 @@ test('shows cached messages after a restart with no connection', async ({
 
 test('keeps an unsent message across a restart and sends it only on Retry', async ({
   conversation,
-  openThread,
+  thread,
   link,
   readMemberBodies,
 }) => {
-  const thread = await openThread(conversation.id, { proxy: link.proxy });
   link.disconnect();
   await thread.sendReply(REPLY);
   await thread.page.reload();
@@ -91,12 +90,7 @@ test('keeps an unsent message across a restart and sends it only on Retry', asyn
   await expect.poll(() => readMemberBodies(conversation.id)).toEqual(['Hello again.', REPLY]);
 });
 
-test('fails a message over a cut link and removes it on Discard', async ({
-  conversation,
-  openThread,
-  link,
-}) => {
-  const thread = await openThread(conversation.id, { proxy: link.proxy });
+test('fails a message over a cut link and removes it on Discard', async ({ thread, link }) => {
   link.disconnect();
   await sendUntilTimeout(thread);
   await thread.list.getByRole('button', { name: 'Discard' }).click();
@@ -105,11 +99,7 @@ test('fails a message over a cut link and removes it on Discard', async ({
   await expect(thread.getBubble(REPLY)).toBeHidden();
 });
 
-test('shows a failed message as sent when its commit arrives late', async ({
-  conversation,
-  openThread,
-}) => {
-  const thread = await openThread(conversation.id);
+test('shows a failed message as sent when its commit arrives late', async ({ thread }) => {
   const pausedSend = await pauseCommand(thread.page, 'sendMessage');
   await sendUntilTimeout(thread);
   await pausedSend.resume();
@@ -120,10 +110,9 @@ test('shows a failed message as sent when its commit arrives late', async ({
 
 test('stores one message when the original request arrives after Retry', async ({
   conversation,
-  openThread,
+  thread,
   readMemberBodies,
 }) => {
-  const thread = await openThread(conversation.id);
   const pausedSend = await pauseCommand(thread.page, 'sendMessage');
   await sendUntilTimeout(thread);
   await thread.retryButton.click();

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { getSession, selectActiveMembership, useSessionStore } from '../store/session.store';
+import { getSession, selectIsAdmin, useSessionStore } from '../store/session.store';
 import type { Session } from '../types/session';
 
 /** For components under the root layout's session guard. */
@@ -10,5 +10,5 @@ export function useSession(): Session {
 }
 
 export function useIsAdmin(): boolean {
-  return useSessionStore((state) => selectActiveMembership(state)?.role === 'admin');
+  return useSessionStore(selectIsAdmin);
 }

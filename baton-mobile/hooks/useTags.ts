@@ -10,6 +10,7 @@ import { fetchTags } from '../services/directory.service';
 import { useDirectoryStore } from '../store/directory.store';
 import { runCommand } from '../sync/command.sync';
 import { sortTagsByName } from '../utils/tags';
+import { useDirectoryChange } from './useDirectoryChange';
 import { useIsOffline } from './useIsOffline';
 import { useSession } from './useSession';
 
@@ -29,6 +30,7 @@ export function useTags(): UseQueryResult<Tag[]> {
   const { workspaceId } = useSession();
   const isOffline = useIsOffline();
   const cachedTags = Object.values(useDirectoryStore((state) => state.tagsById));
+  useDirectoryChange('tagsById', invalidateTags);
   return useQuery({
     queryKey: TAGS_QUERY_KEY,
     queryFn: () => fetchTags(workspaceId),

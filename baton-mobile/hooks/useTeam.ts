@@ -1,14 +1,15 @@
+import type { Member } from '@baton/core/models/member';
 import {
   useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { queryClient } from '../lib/query-client';
-import { fetchTeam, type Team } from '../services/team.service';
+import { fetchActiveMembers } from '../services/directory.service';
 import { useDirectoryStore } from '../store/directory.store';
 import { runCommand, type CommandFields } from '../sync/command.sync';
+import { useDirectoryChange } from './useDirectoryChange';
 import { useIsOffline } from './useIsOffline';
 import { useSession } from './useSession';
 
@@ -27,28 +28,19 @@ function invalidateTeam(): void {
 }
 
 /** Serves the saved directory until the first fetch completes, and while offline. */
-export function useTeam(): UseQueryResult<Team> {
+export function useTeam(): UseQueryResult<Member[]> {
   const { workspaceId } = useSession();
   const isOffline = useIsOffline();
   const savedMembers = Object.values(useDirectoryStore((state) => state.membersById));
 
-  // The server also changes members: mail is delivered, an invitee joins, another admin acts.
-  useEffect(
-    () =>
-      useDirectoryStore.subscribe(({ membersById }, previousState) => {
-        if (membersById !== previousState.membersById) invalidateTeam();
-      }),
-    [],
-  );
+  useDirectoryChange('membersById', invalidateTeam);
 
   return useQuery({
     queryKey: [...TEAM_QUERY_KEY, workspaceId],
-    queryFn: () => fetchTeam(workspaceId),
+    queryFn: () => fetchActiveMembers(workspaceId),
     enabled: !isOffline,
     placeholderData:
-      savedMembers.length > 0
-        ? { members: savedMembers.filter(({ active }) => active), pendingDeletionRequests: [] }
-        : undefined,
+      savedMembers.length > 0 ? savedMembers.filter(({ active }) => active) : undefined,
   });
 }
 

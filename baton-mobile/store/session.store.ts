@@ -45,3 +45,7 @@ export function isCurrentSession(session: Session): boolean {
 export function selectActiveMembership(state: SessionState): Membership | undefined {
   return state.memberships?.find(({ workspace_id }) => workspace_id === state.session?.workspaceId);
 }
+
+export function selectIsAdmin(state: SessionState): boolean {
+  return selectActiveMembership(state)?.role === 'admin';
+}

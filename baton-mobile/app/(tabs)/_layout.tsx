@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui/Icon';
 import { MAX_ALERT_COUNT } from '../../constants/inbox';
 import { FONT_FAMILIES } from '../../constants/theme';
+import { useDeletionRequestCount } from '../../hooks/useDeletionRequestCount';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
 import { formatCount } from '../../utils/inbox-rows';
@@ -32,6 +33,7 @@ export default function TabsLayout(): ReactElement {
   const { fontScale } = useWindowDimensions();
   const unreadCount = useUnreadNotificationCount();
   const badgeLabel = formatCount(unreadCount, MAX_ALERT_COUNT);
+  const deletionRequestCount = useDeletionRequestCount();
 
   return (
     <Tabs
@@ -81,6 +83,12 @@ export default function TabsLayout(): ReactElement {
         options={{
           title: t('tabs.settings'),
           tabBarIcon: ({ focused }) => <TabIcon name="settings" isFocused={focused} />,
+          ...(deletionRequestCount > 0 && {
+            tabBarBadge: formatCount(deletionRequestCount, MAX_ALERT_COUNT),
+            tabBarAccessibilityLabel: t('tabs.settingsWithRequests', {
+              count: deletionRequestCount,
+            }),
+          }),
         }}
       />
     </Tabs>

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
+import { useDeletionRequestCount } from '../../hooks/useDeletionRequestCount';
 import { useIsAdmin } from '../../hooks/useSession';
 import { useSessionStore } from '../../store/session.store';
+import { Badge } from '../ui/Badge';
 import { SettingsCard } from '../ui/SettingsCard';
 import { SettingsRow } from '../ui/SettingsRow';
 
 export function WorkspaceCard(): ReactElement | null {
   const isAdmin = useIsAdmin();
+  const requestCount = useDeletionRequestCount();
   const canSwitch = useSessionStore((state) => (state.memberships?.length ?? 0) > 1);
   if (!isAdmin && !canSwitch) return null;
 
@@ -18,6 +21,11 @@ export function WorkspaceCard(): ReactElement | null {
           <SettingsRow
             icon="people-outline"
             label={t('team.title')}
+            trailing={
+              requestCount > 0 && (
+                <Badge tone="error" label={t('team.deletion.count', { count: requestCount })} />
+              )
+            }
             onPress={() => router.navigate('/admin/team')}
           />
           <SettingsRow

@@ -2,6 +2,7 @@ import type { DeletionRequest } from '@baton/core/models/member';
 import { format } from 'date-fns';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
+import { useIsLastAdmin } from '../../hooks/useIsLastAdmin';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
 import { SettingsRow } from '../ui/SettingsRow';
@@ -15,6 +16,7 @@ export function DeletionRequestRow({ request }: Props): ReactElement | null {
   const isOffline = useIsOffline();
   // The directory still has a requester who has since been removed from the team.
   const member = useMember(request.member_id);
+  const isLastAdmin = useIsLastAdmin(request.member_id);
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (!member) return null;
@@ -23,11 +25,13 @@ export function DeletionRequestRow({ request }: Props): ReactElement | null {
       <SettingsRow
         icon="trash-outline"
         label={t('team.deletion.action', { name: member.display_name })}
-        description={t('team.deletion.requestedOn', {
-          date: format(request.requested_at, 'MMM d'),
-        })}
+        description={
+          isLastAdmin
+            ? t('team.deletion.lastAdmin')
+            : t('team.deletion.requestedOn', { date: format(request.requested_at, 'MMM d') })
+        }
         isDestructive
-        disabled={isOffline}
+        disabled={isOffline || isLastAdmin}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTeam } from '../../hooks/useTeam';
 import { getErrorMessage } from '../../lib/error-message';
+import { useDeletionRequestStore } from '../../store/deletion-request.store';
 import { getMemberLabel } from '../../utils/member-name';
 import { ErrorState } from '../ui/ErrorState';
 import { SettingsCard } from '../ui/SettingsCard';
@@ -16,25 +17,26 @@ function compareMembers(first: Member, second: Member): number {
 }
 
 export function TeamList(): ReactElement {
-  const { data: team, error, refetch } = useTeam();
+  const { data: teamMembers, error, refetch } = useTeam();
+  const deletionRequests = useDeletionRequestStore((state) => state.pendingRequests);
   const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
 
-  if (!team && error) {
+  if (!teamMembers && error) {
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
   }
-  if (!team) return <Skeleton />;
+  if (!teamMembers) return <Skeleton />;
 
-  const selectedMember = team.members.find(({ id }) => id === selectedMemberId);
+  const selectedMember = teamMembers.find(({ id }) => id === selectedMemberId);
   const sections = [
-    { title: t('team.invitations'), members: team.members.filter((member) => !hasAccess(member)) },
-    { title: t('team.members'), members: team.members.filter(hasAccess) },
+    { title: t('team.invitations'), members: teamMembers.filter((member) => !hasAccess(member)) },
+    { title: t('team.members'), members: teamMembers.filter(hasAccess) },
   ].filter(({ members }) => members.length > 0);
 
   return (
     <>
-      {team.pendingDeletionRequests.length > 0 && (
+      {deletionRequests.length > 0 && (
         <SettingsCard title={t('team.deletion.section')} footer={t('team.deletion.footer')}>
-          {team.pendingDeletionRequests.map((request) => (
+          {deletionRequests.map((request) => (
             <DeletionRequestRow key={request.id} request={request} />
           ))}
         </SettingsCard>

@@ -29,7 +29,7 @@ function createContext(): BackendContext {
 
 setGlobalOptions({ region: defineString('FUNCTIONS_REGION', { default: 'us-central1' }) });
 
-export const { team, visitor, widget, job, sweep } = startBackend({
+export const { team, visitor, releaseDevice, widget, job, sweep } = startBackend({
   createContext,
   runJob,
   // The build copies the widget next to the bundle.

@@ -3,6 +3,7 @@ import { onCall, onRequest, type CallableOptions } from 'firebase-functions/http
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { BackendContext } from './context';
 import { handleCall } from './handlers/callable';
+import { handleReleaseDevice } from './handlers/device.handler';
 import { handleTeamCommand } from './handlers/team.handler';
 import { handleVisitorCommand } from './handlers/visitor.handler';
 import { createWidgetHandler } from './handlers/widget.handler';
@@ -21,7 +22,10 @@ export interface BackendDependencies {
   secrets?: CallableOptions['secrets'];
 }
 
-type CloudFunctions = Record<'team' | 'visitor' | 'widget' | 'job' | 'sweep', unknown>;
+type CloudFunctions = Record<
+  'team' | 'visitor' | 'releaseDevice' | 'widget' | 'job' | 'sweep',
+  unknown
+>;
 
 export function startBackend({
   createContext,
@@ -41,6 +45,9 @@ export function startBackend({
     ),
     visitor: onCall(callableOptions, (request) =>
       handleCall(getContext(), request, handleVisitorCommand),
+    ),
+    releaseDevice: onCall({ ...callableOptions, minInstances: 0 }, (request) =>
+      handleCall(getContext(), request, handleReleaseDevice),
     ),
     widget: onRequest(createWidgetHandler(widgetDirectory)),
     job: onDocumentCreated(

@@ -1,3 +1,4 @@
+import type { ReleaseDeviceRequest } from '@baton/core/commands/device';
 import type { TeamCommand, TeamCommandName, TeamResponse } from '@baton/core/commands/team';
 import { isRefusal, parseRefusal } from '@baton/core/errors';
 import { httpsCallable } from 'firebase/functions';
@@ -41,4 +42,14 @@ export async function callTeam<Name extends TeamCommandName>(
     if (!refusal) callFailures.emit();
     throw refusal ?? error;
   }
+}
+
+/** Deletes the push subscriptions of `deviceId`. It needs no signed-in user. */
+export async function callReleaseDevice(deviceId: string): Promise<void> {
+  const releaseDevice = httpsCallable<ReleaseDeviceRequest>(
+    getDependencies().functions,
+    'releaseDevice',
+    DEFAULT_CALL_OPTIONS,
+  );
+  await releaseDevice({ device_id: deviceId });
 }

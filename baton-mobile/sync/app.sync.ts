@@ -5,6 +5,8 @@ import type { Unsubscribe } from '../types/subscription';
 import { combineUnsubscribes } from '../utils/subscriptions';
 import { startConnectionSync } from './connection.sync';
 import { startControlSync } from './control.sync';
+import { startDeletionRequestSync } from './deletion-request.sync';
+import { startDeviceReleaseSync } from './device-release.sync';
 import { startDirectorySync } from './directory.sync';
 import { startDraftSync } from './draft.sync';
 import { startInboxSync } from './inbox.sync';
@@ -27,6 +29,7 @@ const SESSION_SYNCS: ((session: Session) => Unsubscribe)[] = [
   startOutboxSync,
   startControlSync,
   startNotificationSync,
+  startDeletionRequestSync,
   startPushSync,
 ];
 
@@ -48,6 +51,7 @@ export function startAppSync(): Unsubscribe {
   return combineUnsubscribes([
     startAuthSync(),
     startMembershipSync(),
+    startDeviceReleaseSync(),
     () => useSessionStore.setState(useSessionStore.getInitialState()),
     unsubscribeFromSession,
   ]);

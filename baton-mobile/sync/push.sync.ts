@@ -32,17 +32,20 @@ function listenToPushes(pushChannel: PushChannel): Unsubscribe {
   });
 }
 
-async function registerDevice(pushChannel: PushChannel, session: Session): Promise<void> {
-  const deviceId = await getDeviceId();
-  if (isCurrentSession(session)) await pushChannel.register(deviceId);
-}
-
 /** Registers now and after each `join`, which retries a failure and covers a new membership. */
 function keepDeviceRegistered(pushChannel: PushChannel, session: Session): Unsubscribe {
-  registerDevice(pushChannel, session).catch(console.warn);
+  // Concurrent first calls of `getDeviceId` would each create an id.
+  const deviceIdPromise = getDeviceId();
+
+  async function registerDevice(): Promise<void> {
+    const deviceId = await deviceIdPromise;
+    if (isCurrentSession(session)) await pushChannel.register(deviceId);
+  }
+
+  registerDevice().catch(console.warn);
   return useSessionStore.subscribe(({ joinStatus }, previousState) => {
     const hasJoined = previousState.joinStatus === 'pending' && joinStatus === 'idle';
-    if (hasJoined) registerDevice(pushChannel, session).catch(console.warn);
+    if (hasJoined) registerDevice().catch(console.warn);
   });
 }
 

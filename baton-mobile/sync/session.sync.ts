@@ -155,6 +155,7 @@ async function restoreSession(): Promise<void> {
 
 function handleAuthUser(user: AuthUser | null): void {
   const { user: previousUser, signOutReason } = getState();
+  if (previousUser && previousUser.uid !== user?.uid) void unregisterPush();
   if (!user) void replaceUser(null, previousUser ? 'expired' : signOutReason);
   else if (user.uid !== previousUser?.uid) void replaceUser(user);
   setState({ isRestoring: false });

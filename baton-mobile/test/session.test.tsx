@@ -8,20 +8,14 @@ import {
   findInboxHeading,
   launchApp,
   launchSignedInApp,
-  openSettings,
   pressButton,
   restartApp,
+  signOutFromSettings,
   submitCredentials,
 } from './support/app';
 import { writeDocument } from './support/fake-firestore';
 import { removeEndpoints, resetEndpoints, setEndpoint } from './support/fake-server';
 import { ACCESS_PATH, CONVERSATION_ID } from './support/fake-workspace';
-
-async function signOutFromSettings(): Promise<void> {
-  await openSettings();
-  await pressButton('Sign out');
-  await screen.findByRole('button', { name: 'Sign in' }, { timeout: 5000 });
-}
 
 async function getUserStorageKeys(): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { BackendContext } from '@baton/backend/context';
-import { parseCommand, type AuthenticatedRequest } from '@baton/backend/handlers/callable';
+import { parseCommand } from '@baton/backend/handlers/callable';
 import { handleTeamCommand } from '@baton/backend/handlers/team.handler';
 import { applyVisitorCommand } from '@baton/backend/services/visitor-command.service';
 import type { VisitorCaller } from '@baton/backend/services/visitor-profile.service';
@@ -12,10 +12,9 @@ import type { TeamCommandRunner, VisitorCommandRunner } from './commands';
 
 export function createInProcessTeamRunner(
   context: BackendContext,
-  { uid, email }: { uid: string; email: string },
+  auth: { uid: string },
   workspaceId?: string,
 ): TeamCommandRunner {
-  const auth = { uid, token: { uid, email, email_verified: true } } as AuthenticatedRequest['auth'];
   return async (command, fields) => {
     const data = { command, workspace_id: workspaceId, client_id: randomUUID(), ...fields };
     const result = await handleTeamCommand(context, { auth, data });

@@ -17,7 +17,7 @@ const functions = startBackend({
   widgetDirectory: '../widget',
 });
 
-export const { team, widget, job } = functions;
+export const { team, releaseDevice, widget, job } = functions;
 
 /** Adds the caller's address, as Google's front end does in production. */
 export const visitor = onRequest((request, response) => {

@@ -94,8 +94,8 @@ export function createMemberRunner(
   team: SeedTeam,
   firstName: FirstName,
 ): TeamCommandRunner {
-  const { user_id, email } = getMember(team, firstName);
-  return createInProcessTeamRunner(context, { uid: user_id, email }, team.workspace.id);
+  const { user_id } = getMember(team, firstName);
+  return createInProcessTeamRunner(context, { uid: user_id }, team.workspace.id);
 }
 
 export function getTagId({ workspace, tagIdByName }: SeedTeam, name: TagName): string {

@@ -31,7 +31,14 @@ describe('the functions package, installed outside the repository', () => {
       cwd: directory,
       env: getOfflineGoogleEnvironment(TEST_STACK),
     })`node --eval ${script}`;
-    expect(stdout.split(',')).toEqual(['job', 'sweep', 'team', 'visitor', 'widget']);
+    expect(stdout.split(',')).toEqual([
+      'job',
+      'releaseDevice',
+      'sweep',
+      'team',
+      'visitor',
+      'widget',
+    ]);
   });
 
   it('locks only versions that the repository locks', async () => {

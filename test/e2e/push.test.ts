@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { AI_PHRASES } from '../../dev/ai/phrases';
 import { test } from '../support/control-fixtures';
 import { expect } from '../support/fixtures';
@@ -10,6 +11,12 @@ import { NotificationsPage } from './pages/notifications';
 import { SignInPage } from './pages/sign-in';
 import { ThreadPage } from './pages/thread';
 import { WidgetPage } from './pages/widget';
+
+async function signOut(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(new SignInPage(page).submitButton).toBeVisible();
+}
 
 test('an AI failure alerts online members and not away members', async ({
   workspace,
@@ -66,14 +73,27 @@ test('after signing out on one of two devices, only the other receives pushes', 
 }) => {
   const signedInDevice = await openRegisteredDevice(workspace.operator);
   const { page } = await openRegisteredDevice(workspace.operator);
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(new SignInPage(page).submitButton).toBeVisible();
+  await signOut(page);
 
   await workspace.createConversation({ name: 'Mara Olsen' });
 
   await expect(signedInDevice.getBanner('Mara Olsen')).toBeVisible();
   expect(await readPushSubscriptions(workspace.id, workspace.operator.id)).toHaveLength(1);
+});
+
+test('an offline sign-out deletes the subscription once the device is online', async ({
+  allowNetworkErrors,
+  workspace,
+  openRegisteredDevice,
+}) => {
+  allowNetworkErrors();
+  const { page } = await openRegisteredDevice(workspace.operator);
+  await page.context().setOffline(true);
+  await signOut(page);
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => readPushSubscriptions(workspace.id, workspace.operator.id)).toEqual([]);
 });
 
 test('a push for the open conversation shows no banner', async ({

@@ -75,8 +75,8 @@ beforeAll(async () => {
   const removedAdmin = await workspace.addMember({ name: 'Dara Singh', role: 'admin' });
   await admin.run('removeMember', { member_id: removedAdmin.id });
 
-  const createRunner = ({ uid }: { uid: string }) =>
-    createInProcessTeamRunner(context, { uid, email }, workspace.id);
+  const createRunner = (caller: { uid: string }) =>
+    createInProcessTeamRunner(context, caller, workspace.id);
   runnersByActor = {
     visitor: createRunner(conversation.visitor),
     otherVisitor: createRunner(workspace.createVisitor()),

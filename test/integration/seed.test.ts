@@ -37,7 +37,7 @@ describe('the seed', () => {
   ])('gives the %s login the roles %j', async (purpose, expectedRoles) => {
     const { email } = getSeedAccount(purpose);
     const { uid } = await context.auth.getUserByEmail(email);
-    const { memberships } = await createInProcessTeamRunner(context, { uid, email })('join', {});
+    const { memberships } = await createInProcessTeamRunner(context, { uid })('join', {});
     expect(memberships.map(({ role }) => role).sort()).toEqual(expectedRoles);
   });
 

@@ -119,7 +119,7 @@ async function addMember(
     uid,
     name,
     email,
-    run: createInProcessTeamRunner(context, { uid, email }, workspaceId),
+    run: createInProcessTeamRunner(context, { uid }, workspaceId),
   };
 }
 

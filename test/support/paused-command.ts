@@ -4,7 +4,7 @@ import { waitUntil } from '../../dev/client/wait';
 import { getFunctionUrl } from '../../dev/stack/stack';
 import { stack } from './stack';
 
-interface PausedCommand {
+export interface PausedCommand {
   waitForRequest: () => Promise<Route>;
   /** Waits for the request, forwards it and resolves once the page has the response. */
   resume: () => Promise<void>;

@@ -3,28 +3,30 @@ import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import type { ZodType } from 'zod';
 import type { BackendContext } from '../context';
 
-export type AuthenticatedRequest = CallableRequest<unknown> &
-  Required<Pick<CallableRequest, 'auth'>>;
-
 type CommandHandler = (
   context: BackendContext,
-  request: AuthenticatedRequest,
+  request: CallableRequest<unknown>,
 ) => Promise<object | void>;
 
-/** Requires a signed-in caller, adds `server_time` to the result and maps refusals to `HttpsError`. */
+/** Adds `server_time` to the result and maps refusals to `HttpsError`. */
 export async function handleCall(
   context: BackendContext,
   request: CallableRequest<unknown>,
   handleCommand: CommandHandler,
 ): Promise<object> {
   try {
-    if (!request.auth) throw new RefusalError({ code: 'UNAUTHENTICATED' });
-    const result = await handleCommand(context, { ...request, auth: request.auth });
+    const result = await handleCommand(context, request);
     return { ...result, server_time: context.getTime() };
   } catch (error: unknown) {
     if (!(error instanceof RefusalError)) throw error;
     throw new HttpsError(ERROR_CATALOGUE[error.details.code].status, error.message, error.details);
   }
+}
+
+/** Returns the caller's uid, or refuses with `UNAUTHENTICATED`. */
+export function requireUid(auth: { uid: string } | undefined): string {
+  if (!auth) throw new RefusalError({ code: 'UNAUTHENTICATED' });
+  return auth.uid;
 }
 
 /** Parses `data`, or refuses with `INVALID_INPUT` for its first invalid field. */

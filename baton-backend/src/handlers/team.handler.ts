@@ -9,16 +9,17 @@ import { removeMember, setRole } from '../services/member.service';
 import { searchConversations } from '../services/search.service';
 import { createTag, deleteTag, updateTag } from '../services/tag.service';
 import { updateWorkspace } from '../services/workspace.service';
-import { parseCommand, type AuthenticatedRequest } from './callable';
+import { parseCommand, requireUid } from './callable';
 
 export async function handleTeamCommand(
   context: BackendContext,
-  { auth, data }: Pick<AuthenticatedRequest, 'auth' | 'data'>,
+  { auth, data }: { auth?: { uid: string }; data: unknown },
 ): Promise<object | void> {
+  const uid = requireUid(auth);
   const command = parseCommand(teamCommandSchema, data);
   switch (command.command) {
     case 'join':
-      return joinWorkspaces(context, auth.uid);
+      return joinWorkspaces(context, uid);
     case 'sendMessage':
     case 'takeOver':
     case 'returnToAi':
@@ -26,31 +27,31 @@ export async function handleTeamCommand(
     case 'setStatus':
     case 'addTag':
     case 'removeTag':
-      return applyMemberCommand(context, auth.uid, command);
+      return applyMemberCommand(context, uid, command);
     case 'summarize':
     case 'suggestReply':
-      return assistMember(context, auth.uid, command);
+      return assistMember(context, uid, command);
     case 'search':
-      return searchConversations(context, auth.uid, command);
+      return searchConversations(context, uid, command);
     case 'inviteMember':
-      return inviteMember(context, auth.uid, command);
+      return inviteMember(context, uid, command);
     case 'resendInvitation':
-      return resendInvitation(context, auth.uid, command);
+      return resendInvitation(context, uid, command);
     case 'setRole':
-      return setRole(context, auth.uid, command);
+      return setRole(context, uid, command);
     case 'removeMember':
-      return removeMember(context, auth.uid, command);
+      return removeMember(context, uid, command);
     case 'requestDeletion':
-      return requestDeletion(context, auth.uid, command);
+      return requestDeletion(context, uid, command);
     case 'completeDeletion':
-      return completeDeletion(context, auth.uid, command);
+      return completeDeletion(context, uid, command);
     case 'createTag':
-      return createTag(context, auth.uid, command);
+      return createTag(context, uid, command);
     case 'updateTag':
-      return updateTag(context, auth.uid, command);
+      return updateTag(context, uid, command);
     case 'deleteTag':
-      return deleteTag(context, auth.uid, command);
+      return deleteTag(context, uid, command);
     case 'updateWorkspace':
-      return updateWorkspace(context, auth.uid, command);
+      return updateWorkspace(context, uid, command);
   }
 }

@@ -1,18 +1,18 @@
 import { isIP } from 'node:net';
 import { visitorCommandSchema, type VisitorResult } from '@baton/core/commands/visitor';
-import type { Request } from 'firebase-functions/https';
+import type { CallableRequest, Request } from 'firebase-functions/https';
 import type { BackendContext } from '../context';
 import { applyVisitorCommand } from '../services/visitor-command.service';
-import { parseCommand, type AuthenticatedRequest } from './callable';
+import { parseCommand, requireUid } from './callable';
 
 const MAX_USER_AGENT_LENGTH = 400;
 
 export function handleVisitorCommand(
   context: BackendContext,
-  { auth, data, rawRequest }: AuthenticatedRequest,
+  { auth, data, rawRequest }: CallableRequest<unknown>,
 ): Promise<VisitorResult> {
   const caller = {
-    uid: auth.uid,
+    uid: requireUid(auth),
     ipAddress: getIpAddress(rawRequest),
     userAgent: rawRequest.get('user-agent')?.slice(0, MAX_USER_AGENT_LENGTH) ?? null,
   };

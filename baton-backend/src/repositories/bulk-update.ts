@@ -19,3 +19,9 @@ export async function updateInPages<Model>(
     });
   } while (cursor);
 }
+
+export function deleteInPages<Model>(query: Query<Model>): Promise<void> {
+  return updateInPages(query, (writer, snapshots) => {
+    for (const { ref } of snapshots) writer.delete(ref);
+  });
+}

@@ -3,7 +3,7 @@ import { createPreview } from '@baton/core/conversation/preview';
 import type { Message } from '@baton/core/models/message';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
-import { updateInPages } from '../repositories/bulk-update';
+import { deleteInPages, updateInPages } from '../repositories/bulk-update';
 import { patchConversation } from '../repositories/conversation.repository';
 import { getDeletionRequestRef } from '../repositories/deletion-request.repository';
 import { listMembersWithAccess, type MemberKey } from '../repositories/member.repository';
@@ -30,7 +30,7 @@ export async function eraseMember(context: BackendContext, key: MemberKey): Prom
   const { workspace_id, member_id } = key;
   await releaseAllConversations(context, key);
   await anonymizeMessages(context, key);
-  await deletePresence(db, member_id);
+  await deleteInPages(getCollectionGroup(db, 'presence').where('member_id', '==', member_id));
   await deletePushSenderFields(db, workspace_id);
 
   const memberRef = getMemberRef(db, workspace_id, member_id);
@@ -98,13 +98,6 @@ async function stageBodyCopies(
       getTime(),
     );
   }
-}
-
-function deletePresence(db: Firestore, memberId: string): Promise<void> {
-  const query = getCollectionGroup(db, 'presence').where('member_id', '==', memberId);
-  return updateInPages(query, (writer, snapshots) => {
-    for (const { ref } of snapshots) writer.delete(ref);
-  });
 }
 
 /**

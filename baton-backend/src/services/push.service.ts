@@ -5,8 +5,9 @@ import { SINGLETON_ID } from '@baton/core/paths';
 import { isolateDirection } from '@baton/core/text/direction';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { deleteInPages } from '../repositories/bulk-update';
 import type { TaskOf } from '../repositories/job.repository';
-import { getCollection, getMemberRef } from '../repositories/references';
+import { getCollection, getCollectionGroup, getMemberRef } from '../repositories/references';
 import { readQuery } from '../repositories/unit-of-work';
 
 const MAX_DEVICES_PER_MEMBER = 20;
@@ -34,6 +35,13 @@ export async function deliverPushes(
       errors,
       `sendPush failed for ${errors.length} of ${results.length} devices.`,
     );
+}
+
+/** Deletes the device's subscriptions in every workspace. */
+export function deleteDeviceSubscriptions({ db }: BackendContext, deviceId: string): Promise<void> {
+  return deleteInPages(
+    getCollectionGroup(db, 'push_subscriptions').where('device_id', '==', deviceId),
+  );
 }
 
 /** Adds the actor's name at delivery, so that the stored job contains no member name. */

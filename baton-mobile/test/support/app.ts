@@ -27,9 +27,9 @@ export async function launchApp(pushChannel: PushChannel | null = null): Promise
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-export async function restartApp(): Promise<void> {
+export async function restartApp(pushChannel?: PushChannel): Promise<void> {
   screen.unmount();
-  await launchApp();
+  await launchApp(pushChannel);
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -54,6 +54,12 @@ export async function launchSignedInApp(pushChannel?: PushChannel): Promise<void
 
 export async function openSettings(): Promise<void> {
   await userEvent.press(await screen.findByText('Settings'));
+}
+
+export async function signOutFromSettings(): Promise<void> {
+  await openSettings();
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' }, { timeout: 5000 });
 }
 
 function fireLayout(element: ReactTestInstance, height: number): void {

@@ -30,6 +30,7 @@ const DEFAULT_ENDPOINTS: Record<string, Endpoint> = {
       ? TOKEN_RESPONSE
       : { error: { message: 'INVALID_IDP_RESPONSE' } },
   'accounts:lookup': () => ({ users: [{ localId: MEMBER.user_id, email: MEMBER.email }] }),
+  releaseDevice: () => ({ result: {} }),
   team: (body) => {
     const { data: command } = z.object({ data: teamCommandSchema }).parse(JSON.parse(body));
     return { result: { ...runTeamCommand(command), server_time: Date.now() } };

@@ -9,6 +9,7 @@ body {
   font:
     17px/1.55 system-ui,
     sans-serif;
+  overflow-wrap: anywhere;
 }
 
 a {
@@ -67,12 +68,17 @@ header {
 .brand {
   font-size: 30px;
   font-style: italic;
+  line-height: 1.5;
 }
 
 nav {
   display: flex;
-  gap: 28px;
-  line-height: 44px;
+  flex-wrap: wrap;
+  margin-inline: -12px;
+}
+
+nav a {
+  padding: 10px 12px;
 }
 
 footer {
@@ -90,7 +96,7 @@ footer {
 
 .hero {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
   align-items: center;
   gap: 40px;
   margin-bottom: 56px;
@@ -104,7 +110,8 @@ footer {
 
 .hero dl {
   display: grid;
-  grid-template-columns: 80px 1fr;
+  grid-template-columns: max-content 1fr;
+  column-gap: 24px;
 }
 
 .hero dt {

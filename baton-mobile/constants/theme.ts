@@ -71,6 +71,9 @@ export const PALETTE = {
   gray: '#8E8E93',
 } as const;
 
+/** The limit for text that cannot scroll or wrap: in bars and in segmented controls. */
+export const MAX_BAR_FONT_SCALE = 1.25;
+
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

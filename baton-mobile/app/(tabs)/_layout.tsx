@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui/Icon';
 import { MAX_ALERT_COUNT } from '../../constants/inbox';
-import { FONT_FAMILIES } from '../../constants/theme';
+import { FONT_FAMILIES, MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useDeletionRequestCount } from '../../hooks/useDeletionRequestCount';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
@@ -30,7 +30,7 @@ function TabIcon({ name, isFocused }: TabIconProps): ReactElement {
 export default function TabsLayout(): ReactElement {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
   const unreadCount = useUnreadNotificationCount();
   const badgeLabel = formatCount(unreadCount, MAX_ALERT_COUNT);
   const deletionRequestCount = useDeletionRequestCount();
@@ -43,17 +43,18 @@ export default function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: ICON_AREA_HEIGHT + LABEL_LINE_HEIGHT * fontScale + insets.bottom },
+        // The tab bar has no option for a maximum scale, so the label's style applies `fontScale`.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontFamily: FONT_FAMILIES.medium,
           fontWeight: 'normal',
-          fontSize: 11,
-          lineHeight: LABEL_LINE_HEIGHT,
+          fontSize: 11 * fontScale,
+          lineHeight: LABEL_LINE_HEIGHT * fontScale,
         },
         tabBarBadgeStyle: {
           // Anchored at its start, so that a long count does not cover the icon.
           start: 16,
           end: 'auto',
-          height: 'auto',
           fontFamily: FONT_FAMILIES.semibold,
           fontSize: 11,
           color: colors['on-accent'],

@@ -12,7 +12,11 @@ export function InlineAlert({ message }: Props): ReactElement {
   useAnnouncement(message);
 
   return (
-    <View accessible role="alert" className="flex-row gap-2 rounded-xl bg-error-tint p-3">
+    <View
+      accessible
+      role="alert"
+      className="flex-row items-center gap-2 rounded-xl bg-error-tint p-3"
+    >
       <Icon name="alert-circle-outline" size={20} color="error" />
       <Text color="error" className="flex-1">
         {message}

@@ -8,6 +8,7 @@ import { useDraftEditor } from '../../hooks/useDraftEditor';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { canSendText, useSendDraft } from '../../hooks/useSendDraft';
 import { IconButton } from '../ui/IconButton';
+import { BarTextScope } from '../ui/Text';
 import { ComposerInput } from './ComposerInput';
 import { ComposerToolbar } from './ComposerToolbar';
 import { LengthCounter } from './LengthCounter';
@@ -45,29 +46,31 @@ export function Composer({ conversationId, mode, onSend }: Props): ReactElement 
       {!isOffline && (
         <MentionSuggestions members={editor.suggestedMembers} onSelect={handleMention} />
       )}
-      <View className="px-3 pb-2">
-        <ComposerToolbar
-          conversationId={conversationId}
-          kind={editor.kind}
-          onKindChange={editor.setKind}
-        />
-        <View className="flex-row items-end gap-2">
-          <ComposerInput
-            ref={inputRef}
-            editor={editor}
-            disabled={isOffline}
-            onSubmit={handleSubmit}
+      <BarTextScope>
+        <View className="px-3 pb-2">
+          <ComposerToolbar
+            conversationId={conversationId}
+            kind={editor.kind}
+            onKindChange={editor.setKind}
           />
-          <IconButton
-            variant="filled"
-            icon="arrow-up"
-            label={t('composer.send')}
-            disabled={isOffline || !canSendText(editor.text)}
-            onPress={handleSubmit}
-          />
+          <View className="flex-row items-end gap-2">
+            <ComposerInput
+              ref={inputRef}
+              editor={editor}
+              disabled={isOffline}
+              onSubmit={handleSubmit}
+            />
+            <IconButton
+              variant="filled"
+              icon="arrow-up"
+              label={t('composer.send')}
+              disabled={isOffline || !canSendText(editor.text)}
+              onPress={handleSubmit}
+            />
+          </View>
+          <LengthCounter text={editor.text} />
         </View>
-        <LengthCounter text={editor.text} />
-      </View>
+      </BarTextScope>
       <SendDialog conversationId={conversationId} sender={sender} />
     </View>
   );

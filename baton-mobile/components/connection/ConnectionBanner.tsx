@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useLockedValue } from '../../hooks/useLockedValue';
 import { useConnectionStore } from '../../store/connection.store';
 import { Icon } from '../ui/Icon';
@@ -25,7 +26,12 @@ export function ConnectionBanner({ isLayoutLocked = false }: Props): ReactNode {
       className="flex-row items-center justify-center gap-2 bg-secondary px-4 py-2"
     >
       <Icon name={isOffline ? 'cloud-offline-outline' : 'sync-outline'} size={16} color="surface" />
-      <Text variant="chip" color="surface" className="shrink">
+      <Text
+        variant="chip"
+        color="surface"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="shrink"
+      >
         {isOffline ? t('connection.offline') : t('connection.reconnecting')}
       </Text>
     </View>

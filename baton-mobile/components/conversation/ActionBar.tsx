@@ -7,6 +7,7 @@ import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsControlPending } from '../../hooks/useIsControlPending';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { returnToAi } from '../../sync/control.sync';
+import { BarTextScope } from '../ui/Text';
 import { VisitorSheet } from '../visitor/VisitorSheet';
 import { ActionBarItem } from './ActionBarItem';
 import { AssignSheet } from './AssignSheet';
@@ -28,7 +29,11 @@ export function ActionBar({ conversation }: Props): ReactElement {
 
   return (
     <>
-      {!isCompactHeight && <ActionButtons conversation={conversation} onOpenSheet={setOpenSheet} />}
+      {!isCompactHeight && (
+        <BarTextScope>
+          <ActionButtons conversation={conversation} onOpenSheet={setOpenSheet} />
+        </BarTextScope>
+      )}
       <AssignSheet isOpen={openSheet === 'assign'} {...sheetProps} />
       <StatusSheet isOpen={openSheet === 'status'} {...sheetProps} />
       <TagSheet isOpen={openSheet === 'tags'} {...sheetProps} />

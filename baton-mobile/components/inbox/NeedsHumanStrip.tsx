@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { MAX_ALERT_COUNT, RELATIVE_TIME_INTERVAL_MS } from '../../constants/inbox';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useLockedValue } from '../../hooks/useLockedValue';
 import { useNow } from '../../hooks/useNow';
 import { useConversationStore } from '../../store/conversation.store';
@@ -41,7 +42,13 @@ export function NeedsHumanStrip({ isLayoutLocked }: Props): ReactElement | null 
       onPress={toggleNeedsHuman}
     >
       <Icon name="hand-left-outline" size={18} color={color} />
-      <Text variant="preview" weight="semibold" color={color} className="flex-1">
+      <Text
+        variant="preview"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="flex-1"
+      >
         {summary}
       </Text>
       <Icon name={isSelected ? 'close' : 'chevron-forward'} size={18} color={color} />

@@ -14,7 +14,7 @@ interface Props {
 export function NextPageFooter({ status, onLoad }: Props): ReactElement | null {
   if (status === 'none') return null;
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-center gap-2 px-4">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-center gap-2 px-4">
       {status === 'failed' && (
         <Text variant="preview" color="secondary">
           {t('inbox.nextPageError')}

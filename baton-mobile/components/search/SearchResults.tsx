@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LIST_KEYBOARD_PROPS } from '../../constants/list';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useSearch, type SearchResult } from '../../hooks/useSearch';
 import { getErrorMessage } from '../../lib/error-message';
@@ -40,7 +41,13 @@ export function SearchResults({ query }: Props): ReactElement {
   return (
     <View role="region" aria-label={t('search.results')} className="flex-1">
       <View className="min-h-9 flex-row items-center gap-2 border-hairline border-b-hair bg-page px-4">
-        <Text variant="chip" weight="medium" color="secondary" className="flex-1">
+        <Text
+          variant="chip"
+          weight="medium"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="flex-1"
+        >
           {search.isSavedOnly ? t('search.savedScope') : t('search.scope')}
         </Text>
         {search.isSearching && search.hits.length > 0 && <Spinner />}

@@ -37,7 +37,7 @@ export function DataDeletionCard(): ReactElement {
         <SettingsRow
           icon="hourglass-outline"
           label={t('settings.deletion.requested')}
-          trailing={<Badge tone="note" label={t('settings.deletion.pending')} />}
+          badge={<Badge tone="note" label={t('settings.deletion.pending')} />}
         />
       </SettingsCard>
     );

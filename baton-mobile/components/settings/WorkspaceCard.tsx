@@ -21,7 +21,7 @@ export function WorkspaceCard(): ReactElement | null {
           <SettingsRow
             icon="people-outline"
             label={t('team.title')}
-            trailing={
+            badge={
               requestCount > 0 && (
                 <Badge tone="error" label={t('team.deletion.count', { count: requestCount })} />
               )

@@ -33,9 +33,10 @@ export function MemberRow({ member, onPress }: Props): ReactElement {
       onPress={onPress}
     >
       <Avatar name={member.display_name} imageUrl={member.avatar_url} presence={presence} />
-      <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="shrink">
+      <View className="flex-1 gap-0.5">
+        {/* The role shares the line of a short name and wraps below a long one. */}
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Text variant="label" numberOfLines={1} className="max-w-full">
             {title}
           </Text>
           <Badge label={roleLabel} tone={member.role === 'admin' ? 'accent' : 'neutral'} />
@@ -43,7 +44,7 @@ export function MemberRow({ member, onPress }: Props): ReactElement {
         <Text
           variant="preview"
           color={delivery === 'failed' ? 'error' : 'secondary'}
-          numberOfLines={delivery ? 2 : 1}
+          numberOfLines={delivery ? undefined : 1}
         >
           {subtitle}
         </Text>

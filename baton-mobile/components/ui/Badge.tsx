@@ -21,7 +21,9 @@ interface Props {
 export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
   const { backgroundClass, color } = TONES[tone];
   return (
-    <View className={`flex-row items-center gap-1 rounded-full px-2 py-0.5 ${backgroundClass}`}>
+    <View
+      className={`max-w-full flex-row items-center gap-1 rounded-full px-2 py-0.5 ${backgroundClass}`}
+    >
       {icon && <Icon name={icon} size={12} color={color} />}
       <Text variant="caption" weight="semibold" color={color} numberOfLines={1} className="shrink">
         {label}

@@ -62,6 +62,7 @@ export function Dialog({
             >
               <ScrollView
                 alwaysBounceVertical={false}
+                persistentScrollbar
                 className="grow-0"
                 contentContainerClassName="gap-2"
               >
@@ -74,13 +75,14 @@ export function Dialog({
                 <Button
                   variant="text"
                   size="compact"
+                  className="max-w-full"
                   label={cancelLabel ?? t('common.cancel')}
                   disabled={isBusy}
                   onPress={onCancel}
                 />
                 <Button
                   size="compact"
-                  className="min-w-20"
+                  className="min-w-20 max-w-full"
                   label={confirmLabel}
                   isDestructive={isDestructive}
                   isBusy={isBusy}

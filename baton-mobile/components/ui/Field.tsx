@@ -62,8 +62,8 @@ export function Field({
   return (
     <View className={`gap-1.5 ${className}`}>
       {!isLabelHidden && (
-        <View className="flex-row items-center gap-2">
-          <Text aria-hidden variant="preview" weight="medium" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text aria-hidden variant="preview" weight="medium" className="max-w-full">
             {label}
           </Text>
           {labelDetail ? (

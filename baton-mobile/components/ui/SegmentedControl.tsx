@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
@@ -56,7 +57,13 @@ export function SegmentedControl<Value extends string>({
               className={`min-h-8 flex-row items-center justify-center gap-1 rounded-[10px] px-2.5 ${isSelected ? 'bg-surface' : 'bg-hairline'}`}
             >
               {option.icon && <Icon name={option.icon} size={14} color={color} />}
-              <Text variant="chip" color={color} numberOfLines={1} className="shrink">
+              <Text
+                variant="chip"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                className="shrink"
+              >
                 {option.label}
               </Text>
             </View>

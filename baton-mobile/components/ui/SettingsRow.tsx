@@ -11,7 +11,9 @@ interface Props {
   icon: IconName;
   label: string;
   description?: string;
-  /** A control or badge at the end of the row. */
+  /** Shares the line of a short label and wraps below a long one. */
+  badge?: ReactNode;
+  /** A control at the end of the row. */
   trailing?: ReactNode;
   isDestructive?: boolean;
   disabled?: boolean;
@@ -23,6 +25,7 @@ export function SettingsRow({
   icon,
   label,
   description,
+  badge,
   trailing,
   isDestructive,
   disabled,
@@ -33,7 +36,12 @@ export function SettingsRow({
     <>
       <Icon name={icon} color={color} />
       <View className="flex-1 py-2">
-        <Text color={color}>{label}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <Text color={color} className="max-w-full">
+            {label}
+          </Text>
+          {badge}
+        </View>
         {description ? (
           <Text variant="chip" weight="regular" color="secondary">
             {description}

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
 import { useCloseRequest } from '../../hooks/useCloseRequest';
 import { useInitialFocus } from '../../hooks/useKeyboardFocus';
 import { IconButton } from './IconButton';
@@ -33,7 +34,13 @@ export function SheetContent({ title, onCloseRequest, children }: Props): ReactE
       <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
         <View className="bg-surface">
           <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
-            <Text role="heading" variant="heading" numberOfLines={2} className="min-w-0 flex-1">
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="min-w-0 flex-1 py-2"
+            >
               {title}
             </Text>
             <IconButton

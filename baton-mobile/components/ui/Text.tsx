@@ -1,6 +1,6 @@
-import { createContext, use, type ReactElement } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import type { FontWeight } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, type FontWeight } from '../../constants/theme';
 
 const VARIANTS = {
   title: { sizeClass: 'text-title', weight: 'bold' },
@@ -35,7 +35,12 @@ export type TextColor = keyof typeof COLOR_CLASSES;
 
 const ALIGNMENT_CLASS_PATTERN = /\btext-(center|right)\b/;
 
-const IsNestedContext = createContext(false);
+const TextParentContext = createContext<'content' | 'bar' | 'text'>('content');
+
+/** Limits the font scale inside a fixed bar, so that large text leaves room for the content. */
+export function BarTextScope({ children }: PropsWithChildren): ReactElement {
+  return <TextParentContext value="bar">{children}</TextParentContext>;
+}
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -45,7 +50,8 @@ interface Props extends TextProps {
 
 /** Defaults to primary body text. A nested `Text` inherits each prop that it omits. */
 export function Text({ variant, color, weight, className = '', ...props }: Props): ReactElement {
-  const isNested = use(IsNestedContext);
+  const parent = use(TextParentContext);
+  const isNested = parent === 'text';
   const resolvedVariant = variant ?? (isNested ? undefined : 'body');
   const resolvedColor = color ?? (isNested ? undefined : 'primary');
   const resolvedWeight = weight ?? (resolvedVariant && VARIANTS[resolvedVariant].weight);
@@ -59,8 +65,12 @@ export function Text({ variant, color, weight, className = '', ...props }: Props
   ];
 
   return (
-    <IsNestedContext value>
-      <NativeText className={classNames.filter(Boolean).join(' ')} {...props} />
-    </IsNestedContext>
+    <TextParentContext value="text">
+      <NativeText
+        className={classNames.filter(Boolean).join(' ')}
+        maxFontSizeMultiplier={parent === 'bar' ? MAX_BAR_FONT_SCALE : undefined}
+        {...props}
+      />
+    </TextParentContext>
   );
 }

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const ROW_CLASS = 'min-h-11 flex-row items-center gap-4 border-b-hair border-hairline py-2';
+// A value that does not fit beside its label wraps below it.
+const ROW_CLASS =
+  'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-4 gap-y-0.5 border-b-hair border-hairline py-2';
 
 interface Props {
   label: string;
@@ -20,18 +22,18 @@ export function DetailRow({ label, value, caption, onPress }: Props): ReactEleme
   const content = (
     <>
       <Text color="secondary">{label}</Text>
-      <View className="flex-1">
+      <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
         <Text
           selectable={!onPress}
           color={onPress ? 'accent' : textColor}
           numberOfLines={onPress ? 1 : undefined}
           ellipsizeMode="middle"
-          className="text-right"
+          className="max-w-full"
         >
           {value ?? t('visitor.unknown')}
         </Text>
         {caption ? (
-          <Text variant="caption" color="note" className="text-right">
+          <Text variant="caption" color="note">
             {caption}
           </Text>
         ) : null}

@@ -18,13 +18,15 @@ export function PastConversationRow({ conversation, onPress }: Props): ReactElem
       className="min-h-11 flex-row items-center gap-2 border-hairline border-b-hair py-2"
       onPress={onPress}
     >
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-1">
         <Text numberOfLines={1}>{conversation.last_message_preview}</Text>
-        <Text variant="caption" color="secondary">
-          {formatDateTime(conversation.last_message_at)}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <StatusBadge status={conversation.status} />
+          <Text variant="caption" color="secondary">
+            {formatDateTime(conversation.last_message_at)}
+          </Text>
+        </View>
       </View>
-      <StatusBadge status={conversation.status} />
       <Icon name="chevron-forward" size={18} color="secondary" />
     </Touchable>
   );

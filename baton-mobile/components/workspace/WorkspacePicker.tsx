@@ -58,19 +58,18 @@ function WorkspaceRow({ membership, isActive, onPress }: RowProps): ReactElement
       onPress={onPress}
     >
       <Avatar name={membership.workspace_name} size={52} />
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <Text variant="label" numberOfLines={2}>
           {membership.workspace_name}
         </Text>
-        <Text variant="preview" color="secondary">
-          {t(`team.roles.${membership.role}`)}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="preview" color="secondary">
+            {t(`team.roles.${membership.role}`)}
+          </Text>
+          {isActive && <Badge label={t('auth.picker.current')} tone="accent" />}
+        </View>
       </View>
-      {isActive ? (
-        <Badge label={t('auth.picker.current')} tone="accent" />
-      ) : (
-        <Icon name="chevron-forward" size={18} color="secondary" />
-      )}
+      <Icon name="chevron-forward" size={18} color="secondary" />
     </Touchable>
   );
 }

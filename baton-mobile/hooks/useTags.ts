@@ -30,13 +30,15 @@ export function useTags(): UseQueryResult<Tag[]> {
   const { workspaceId } = useSession();
   const isOffline = useIsOffline();
   const cachedTags = Object.values(useDirectoryStore((state) => state.tagsById));
+  const isDirectoryLoaded = useDirectoryStore((state) => state.workspace !== null);
   useDirectoryChange('tagsById', invalidateTags);
   return useQuery({
     queryKey: TAGS_QUERY_KEY,
     queryFn: () => fetchTags(workspaceId),
     enabled: !isOffline,
-    // An empty directory may be unloaded, so only the server may confirm that there are no tags.
-    placeholderData: isOffline || cachedTags.length > 0 ? cachedTags : undefined,
+    // While online, only the server may confirm that there are no tags.
+    placeholderData:
+      (isOffline && isDirectoryLoaded) || cachedTags.length > 0 ? cachedTags : undefined,
     select: sortTagsByName,
   });
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { LoadingState } from '../connection/LoadingState';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 
 interface Props {
   title: string;
@@ -11,13 +11,14 @@ interface Props {
 export function LoadingScreen({ title }: Props): ReactElement {
   return (
     <Screen
+      isScrollable
       header={
         <Header title={title} hasBackButton>
           <ConnectionBanner />
         </Header>
       }
     >
-      <Skeleton rowCount={3} />
+      <LoadingState rowCount={3} isTextOnly />
     </Screen>
   );
 }

@@ -7,10 +7,10 @@ import { useIsLive } from '../../hooks/useIsLive';
 import { useSession } from '../../hooks/useSession';
 import { useNotificationStore } from '../../store/notification.store';
 import { loadNotifications, loadOlderNotifications } from '../../sync/notification.sync';
+import { LoadingState } from '../connection/LoadingState';
 import { NextPageFooter } from '../inbox/NextPageFooter';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
-import { Skeleton } from '../ui/Skeleton';
 import { NotificationRow } from './NotificationRow';
 
 const ESTIMATED_ROW_HEIGHT = 90;
@@ -29,9 +29,7 @@ export function NotificationList(): ReactElement {
       return <EmptyState icon="notifications-outline" message={t('notifications.empty')} />;
     if (status === 'failed')
       return <ErrorState message={t('notifications.loadFailed')} onRetry={handleRetry} />;
-    if (!isLive)
-      return <EmptyState icon="cloud-offline-outline" message={t('notifications.offline')} />;
-    return <Skeleton />;
+    return <LoadingState offlineMessage={t('notifications.offline')} />;
   }
 
   const footerStatus = status === 'loaded' || !isLive ? 'none' : status;

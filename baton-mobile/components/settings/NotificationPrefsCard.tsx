@@ -4,6 +4,7 @@ import { useIsLive } from '../../hooks/useIsLive';
 import { showErrorToast } from '../../lib/toast';
 import { useSettingsStore } from '../../store/settings.store';
 import { saveNotificationPrefs } from '../../sync/settings.sync';
+import { Icon } from '../ui/Icon';
 import { SettingsCard } from '../ui/SettingsCard';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Spinner } from '../ui/Spinner';
@@ -18,6 +19,11 @@ const PREF_ROWS = [
 export function NotificationPrefsCard(): ReactElement {
   const prefs = useSettingsStore((state) => state.notificationPrefs);
   const isLive = useIsLive();
+  const placeholder = isLive ? (
+    <Spinner />
+  ) : (
+    <Icon name="cloud-offline-outline" color="secondary" />
+  );
 
   return (
     <SettingsCard title={t('settings.push.title')}>
@@ -34,7 +40,7 @@ export function NotificationPrefsCard(): ReactElement {
           />
         );
         return (
-          <SettingsRow key={name} icon={icon} label={label} trailing={control ?? <Spinner />} />
+          <SettingsRow key={name} icon={icon} label={label} trailing={control ?? placeholder} />
         );
       })}
     </SettingsCard>

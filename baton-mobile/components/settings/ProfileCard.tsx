@@ -7,18 +7,24 @@ import { useMember } from '../../hooks/useMember';
 import { useSession } from '../../hooks/useSession';
 import { showErrorToast } from '../../lib/toast';
 import { setAvailability } from '../../sync/settings.sync';
+import { LoadingState } from '../connection/LoadingState';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SettingsCard } from '../ui/SettingsCard';
-import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function ProfileCard(): ReactElement {
   const member = useMember(useSession().memberId);
   const isLive = useIsLive();
-  if (!member) return <Skeleton rowCount={2} />;
+  if (!member) {
+    return (
+      <SettingsCard>
+        <LoadingState rowCount={2} />
+      </SettingsCard>
+    );
+  }
 
   return (
     <SettingsCard footer={t('settings.availabilityHint')}>

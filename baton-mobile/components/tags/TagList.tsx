@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTags } from '../../hooks/useTags';
 import { getErrorMessage } from '../../lib/error-message';
+import { LoadingState } from '../connection/LoadingState';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { SettingsCard } from '../ui/SettingsCard';
-import { Skeleton } from '../ui/Skeleton';
 import { TagChip } from '../ui/TagChip';
 import { Touchable } from '../ui/Touchable';
 
@@ -24,7 +24,7 @@ export function TagList({ onEdit, onDelete }: Props): ReactElement {
   const { data: tags, error, refetch } = useTags();
 
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-  if (!tags) return <Skeleton />;
+  if (!tags) return <LoadingState isTextOnly />;
   if (tags.length === 0) return <EmptyState icon="pricetags-outline" message={t('tags.empty')} />;
   return (
     <SettingsCard>
@@ -33,11 +33,12 @@ export function TagList({ onEdit, onDelete }: Props): ReactElement {
           <Touchable
             aria-label={t('tags.editNamed', { name: tag.name })}
             disabled={isOffline}
+            isDimmedWhenDisabled={false}
             className="min-h-[52px] flex-1 flex-row items-center justify-between gap-3 py-2 pl-4 pr-2.5"
             onPress={() => onEdit(tag)}
           >
             <TagChip name={tag.name} color={tag.color} size="large" />
-            <Icon name="create-outline" size={24} color="secondary" />
+            <Icon name="create-outline" size={24} color={isOffline ? 'line' : 'secondary'} />
           </Touchable>
           <IconButton
             icon="trash-outline"

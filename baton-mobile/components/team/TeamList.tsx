@@ -5,9 +5,9 @@ import { useTeam } from '../../hooks/useTeam';
 import { getErrorMessage } from '../../lib/error-message';
 import { useDeletionRequestStore } from '../../store/deletion-request.store';
 import { getMemberLabel } from '../../utils/member-name';
+import { LoadingState } from '../connection/LoadingState';
 import { ErrorState } from '../ui/ErrorState';
 import { SettingsCard } from '../ui/SettingsCard';
-import { Skeleton } from '../ui/Skeleton';
 import { DeletionRequestRow } from './DeletionRequestRow';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
@@ -24,7 +24,7 @@ export function TeamList(): ReactElement {
   if (!teamMembers && error) {
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
   }
-  if (!teamMembers) return <Skeleton />;
+  if (!teamMembers) return <LoadingState />;
 
   const selectedMember = teamMembers.find(({ id }) => id === selectedMemberId);
   const sections = [

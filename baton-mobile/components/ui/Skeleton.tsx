@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 interface Props {
   rowCount?: number;
+  /** Omits the avatars and the gutter, for rows of text inside a padded parent. */
+  isTextOnly?: boolean;
 }
 
 /** Placeholder rows for a list's first load. */
-export function Skeleton({ rowCount = 6 }: Props): ReactElement {
+export function Skeleton({ rowCount = 6, isTextOnly }: Props): ReactElement {
   return (
     <View
       accessible
@@ -18,10 +20,10 @@ export function Skeleton({ rowCount = 6 }: Props): ReactElement {
       {Array.from({ length: rowCount }, (_, index) => (
         <View
           key={index}
-          className="flex-row items-center gap-3 px-4 py-3"
+          className={`h-[76px] flex-row items-center gap-3 ${isTextOnly ? 'px-0' : 'px-4'}`}
           style={{ opacity: 1 - index / (rowCount + 1) }}
         >
-          <View className="h-[52px] w-[52px] rounded-[20px] bg-hairline" />
+          {!isTextOnly && <View className="h-[52px] w-[52px] rounded-[20px] bg-hairline" />}
           <View className="flex-1 gap-2.5">
             <View className="h-3.5 w-2/5 rounded-full bg-hairline" />
             <View className="h-3 w-4/5 rounded-full bg-hairline" />

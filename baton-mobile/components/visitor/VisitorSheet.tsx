@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLive } from '../../hooks/useIsLive';
 import { usePresence } from '../../hooks/usePresence';
 import { useVisitorDetails } from '../../hooks/useVisitorDetails';
 import type { ConversationSheetProps } from '../../types/conversation-sheet';
+import { LoadingState } from '../connection/LoadingState';
 import { Avatar } from '../ui/Avatar';
 import { ErrorState } from '../ui/ErrorState';
 import { Sheet } from '../ui/Sheet';
-import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { ListSection } from './ListSection';
 import { PageViewRow } from './PageViewRow';
@@ -31,6 +32,7 @@ export function VisitorSheet({
 
 function VisitorIdentity({ conversation }: { conversation: Conversation }): ReactElement {
   const { isVisitorOnline } = usePresence(conversation.id);
+  const isLive = useIsLive();
   const name = conversation.visitor_label;
   return (
     <View className="items-center">
@@ -38,9 +40,11 @@ function VisitorIdentity({ conversation }: { conversation: Conversation }): Reac
       <Text selectable variant="heading" className="w-full pt-3 text-center">
         {name}
       </Text>
-      <Text variant="preview" color={isVisitorOnline ? 'success' : 'secondary'}>
-        {isVisitorOnline ? t('visitor.online') : t('visitor.offline')}
-      </Text>
+      {isLive && (
+        <Text variant="preview" color={isVisitorOnline ? 'success' : 'secondary'}>
+          {isVisitorOnline ? t('visitor.online') : t('visitor.offline')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -56,7 +60,7 @@ function VisitorDetails({
     router.push({ pathname: '/conversation/[id]', params: { id, readOnly: '1' } });
   }
 
-  if (details.status === 'loading') return <Skeleton rowCount={8} />;
+  if (details.status === 'loading') return <LoadingState rowCount={8} isTextOnly />;
   if (details.status === 'failed') {
     return <ErrorState message={t('visitor.loadFailed')} onRetry={details.retry} />;
   }

@@ -55,6 +55,9 @@ export const THEME_COLORS: Record<ThemeName, ThemeColors> = {
   dark: DARK_COLORS,
 };
 
+/** A wider window centers the app in a column. */
+export const MAX_COLUMN_WIDTH = 672;
+
 export const SCRIM_COLOR = '#00000066';
 
 /** Base colors of tags and avatars. `getTintColors` adapts them to the theme. */

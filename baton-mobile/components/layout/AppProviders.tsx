@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { MAX_COLUMN_WIDTH } from '../../constants/theme';
 import { useFocusRestoration } from '../../hooks/useKeyboardFocus';
 import { useLoadAppearance } from '../../hooks/useLoadAppearance';
 import { queryClient } from '../../lib/query-client';
@@ -29,28 +30,27 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement | nu
   );
 }
 
-/** Stacks screens, sheets and toasts in one column, centered in a wide window. */
+/** Centers the screens in one column, under the sheets and the toasts. */
 function AppColumn({ children }: PropsWithChildren): ReactElement {
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
   useFocusRestoration(isSheetOpen);
 
   return (
-    <View className="flex-1 items-center bg-page">
-      <View className="w-full max-w-2xl flex-1 overflow-hidden border-hairline md:border-x">
-        <BottomSheetModalProvider>
-          {/* `aria-modal` alone lets screen readers and the Tab key reach behind a sheet. */}
-          <View
-            className="flex-1"
-            collapsable={false}
-            accessibilityElementsHidden={isSheetOpen}
-            importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
-            {...Platform.select({ web: { inert: isSheetOpen } })}
-          >
-            {children}
-          </View>
-        </BottomSheetModalProvider>
-        <ToastHost />
-      </View>
+    <View className="flex-1 overflow-hidden bg-page">
+      <BottomSheetModalProvider>
+        {/* `aria-modal` alone lets screen readers and the Tab key reach behind a sheet. */}
+        <View
+          className="w-full flex-1 self-center overflow-hidden border-hairline md:border-x"
+          style={{ maxWidth: MAX_COLUMN_WIDTH }}
+          collapsable={false}
+          accessibilityElementsHidden={isSheetOpen}
+          importantForAccessibility={isSheetOpen ? 'no-hide-descendants' : 'auto'}
+          {...Platform.select({ web: { inert: isSheetOpen } })}
+        >
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+      <ToastHost />
     </View>
   );
 }

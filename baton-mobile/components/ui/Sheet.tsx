@@ -7,9 +7,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_COLUMN_WIDTH } from '../../constants/theme';
 import { registerOpenSheet } from '../../store/sheet.store';
 import { DiscardDialog } from './DiscardDialog';
 import { SheetBackdrop } from './SheetBackdrop';
@@ -35,6 +36,7 @@ export function Sheet({ isOpen, ...props }: Props): ReactElement | null {
 /** Presents on mount. After unmount, the portal keeps the last content until it has slid out. */
 function OpenSheet({ title, onClose, children }: Omit<Props, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, useWindowDimensions().width - MAX_COLUMN_WIDTH) / 2;
   const modalRef = useRef<BottomSheetModal>(null);
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -66,6 +68,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'isOpen'>): ReactEl
         accessibilityLabel={null}
         stackBehavior="push"
         keyboardBlurBehavior="restore"
+        style={{ marginHorizontal: sideMargin }}
         topInset={insets.top + TOP_MARGIN}
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose={!isDirty}

@@ -45,6 +45,21 @@ test.describe('message text', () => {
     await expect(await openedPage).toHaveURL(url);
   });
 
+  test('does not open a link that is long-pressed', async ({ workspace, openThread }) => {
+    const origin = getOrigin(stack, 'shop');
+    const { id } = await workspace.createConversation({ body: `${origin}/care\n${origin}/plants` });
+    const { page, bubbles } = await openThread(id, { permissions: ['clipboard-write'] });
+    const firstOpenedPage = page.context().waitForEvent('page');
+
+    await bubbles.getByRole('link', { name: '/care' }).hover();
+    await page.mouse.down();
+    await expect(page.getByText('Message copied')).toBeVisible();
+    await page.mouse.up();
+    await bubbles.getByRole('link', { name: '/plants' }).tap();
+
+    await expect(await firstOpenedPage).toHaveURL(`${origin}/plants`);
+  });
+
   test('shows markup as text', async ({ workspace, openThread }) => {
     const body = '<b>bold</b> <img src=x> **bold** [link](javascript:void(0)) {{name}}';
     const { id } = await workspace.createConversation({ body });

@@ -1,11 +1,11 @@
 import { getTextDirection } from '@baton/core/text/direction';
 import type { ReactElement, ReactNode } from 'react';
 import { copyMessage } from '../../lib/clipboard';
-import { openLink } from '../../lib/links';
 import type { MessageSegment } from '../../utils/message-segments';
 import type { BubbleVariant } from '../../utils/thread-rows';
 import { Text } from '../ui/Text';
 import { BUBBLE_STYLES } from './bubble-styles';
+import { MessageLink } from './MessageLink';
 
 interface Props {
   variant: BubbleVariant;
@@ -29,16 +29,14 @@ export function MessageText({ variant, body, segments }: Props): ReactElement {
         );
       case 'link':
         return (
-          <Text
+          <MessageLink
             key={index}
-            role="link"
+            url={segment.href}
             color={linkColor}
-            className="underline"
-            onPress={() => openLink(segment.href)}
             onLongPress={() => void copyMessage(body)}
           >
             {segment.text}
-          </Text>
+          </MessageLink>
         );
     }
   }

@@ -1,5 +1,6 @@
 import type { Conversation } from '@baton/core/models/conversation';
 import { buildConversation } from '@baton/core/test/conversation-builder';
+import { getTextDirection } from '@baton/core/text/direction';
 import { describe, expect, it } from 'vitest';
 import '../lib/i18n';
 import {
@@ -7,6 +8,7 @@ import {
   describeHolder,
   describePresence,
   formatCountdown,
+  formatPreview,
 } from './conversation-labels';
 
 const MEMBERS = { ana: { display_name: 'Ana' }, ben: { display_name: 'Ben' } };
@@ -95,5 +97,14 @@ describe('formatCountdown', () => {
     [86_399_000, '23h 59m'],
   ])('formats %i ms as %s', (remainingMs, expected) => {
     expect(formatCountdown(remainingMs)).toBe(expected);
+  });
+});
+
+describe('formatPreview', () => {
+  it.each([
+    ['You', 'مرحبا', 'rtl'],
+    ['نور', 'Hello', 'ltr'],
+  ])('gives the line from %s the direction of its text', (sender, text, expectedDirection) => {
+    expect(getTextDirection(formatPreview('reply', sender, text))).toBe(expectedDirection);
   });
 });

@@ -1,9 +1,13 @@
 import type { Conversation } from '@baton/core/models/conversation';
 import type { Member } from '@baton/core/models/member';
+import type { MessageKind } from '@baton/core/models/message';
+import { getTextDirection } from '@baton/core/text/direction';
 import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 import { getInlineName, getShortName } from './member-name';
 import type { PresenceSummary } from './presence';
+
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 type MembersById = Record<string, Pick<Member, 'display_name'>>;
 
@@ -54,6 +58,13 @@ export function describePresence(
   }
   if (isVisitorOnline === null) return '';
   return isVisitorOnline ? t('visitor.online') : t('visitor.offline');
+}
+
+/** Prefixes `text` with `sender`. The line has the direction of `text`, so truncation cuts its end. */
+export function formatPreview(kind: MessageKind, sender: string, text: string): string {
+  const key = `inbox.row.${kind}` as const;
+  if (getTextDirection(text) === 'ltr') return t(key, { sender, text });
+  return RIGHT_TO_LEFT_MARK + t(key, { sender, text, interpolation: { escapeValue: false } });
 }
 
 /** Formats the remaining time as 4:05, or as 2h 5m from one hour. Rounds up to whole seconds. */

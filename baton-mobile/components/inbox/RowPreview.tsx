@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useMember } from '../../hooks/useMember';
 import { useSession } from '../../hooks/useSession';
+import { formatPreview } from '../../utils/conversation-labels';
 import { getShortName } from '../../utils/member-name';
 import { Text } from '../ui/Text';
 
@@ -11,13 +12,11 @@ function usePreviewText({ last_message_preview: text, preview_source }: Conversa
   const { memberId } = useSession();
   const member = useMember(preview_source?.sender_member_id ?? null);
 
-  if (preview_source?.sender_type === 'ai') {
-    return t('inbox.row.reply', { sender: t('inbox.row.ai'), text });
-  }
+  if (preview_source?.sender_type === 'ai') return formatPreview('reply', t('inbox.row.ai'), text);
   if (preview_source?.sender_type !== 'operator') return text;
   const isMine = preview_source.sender_member_id === memberId;
   const sender = isMine ? t('inbox.row.you') : getShortName(member?.display_name);
-  return t(`inbox.row.${preview_source.kind}`, { sender, text });
+  return formatPreview(preview_source.kind, sender, text);
 }
 
 interface Props {

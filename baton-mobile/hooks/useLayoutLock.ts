@@ -9,12 +9,14 @@ type Interaction = 'press' | 'touch' | 'drag';
 export interface LayoutLockControls {
   beginInteraction: (interaction: Interaction) => void;
   endInteraction: (interaction: Interaction) => void;
-  /** Postpones a pending unlock, for example while a list decelerates. */
-  extendLock: () => void;
+  /** Props for a view that contains the touched rows. */
+  touchHandlers: Record<'onTouchStart' | 'onTouchEnd' | 'onTouchCancel', () => void>;
+  /** Props for the list. */
+  scrollHandlers: Record<'onScrollBeginDrag' | 'onScrollEndDrag' | 'onScroll', () => void>;
 }
 
 /** Tracks whether the user is touching or scrolling a list, when its rows must not move. */
-export function useLayoutLock(listKey: string): [isLocked: boolean, controls: LayoutLockControls] {
+export function useLayoutLock(listKey?: string): [isLocked: boolean, controls: LayoutLockControls] {
   const [isLocked, setIsLocked] = useState(false);
   const interactions = useRef(new Set<Interaction>());
   const unlockTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -45,5 +47,15 @@ export function useLayoutLock(listKey: string): [isLocked: boolean, controls: La
     extendLock();
   }
 
-  return [isLocked, { beginInteraction, endInteraction, extendLock }];
+  const touchHandlers = {
+    onTouchStart: () => beginInteraction('touch'),
+    onTouchEnd: () => endInteraction('touch'),
+    onTouchCancel: () => endInteraction('touch'),
+  };
+  const scrollHandlers = {
+    onScrollBeginDrag: () => beginInteraction('drag'),
+    onScrollEndDrag: () => endInteraction('drag'),
+    onScroll: extendLock,
+  };
+  return [isLocked, { beginInteraction, endInteraction, touchHandlers, scrollHandlers }];
 }

@@ -7,7 +7,6 @@ import { runCommand } from '../sync/command.sync';
 import type { Session } from '../types/session';
 import { searchSavedConversations } from '../utils/saved-search';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useIsLive } from './useIsLive';
 import { useSession } from './useSession';
 
 const DEBOUNCE_MS = 250;
@@ -19,7 +18,6 @@ export interface SearchResult {
   query: string;
   /** The previous query's hits while `isSearching`. */
   hits: SearchHit[];
-  isSavedOnly: boolean;
   isSearching: boolean;
   /** The failure of the first page. */
   error: Error | null;
@@ -49,10 +47,9 @@ function getUniqueHits(pages: SearchPage[]): SearchHit[] {
   return [...new Map(hits.map((hit) => [hit.conversation_id, hit])).values()];
 }
 
-/** Searches the workspace, or the saved conversations while the connection is not live. */
-export function useSearch(typedQuery: string): SearchResult {
+/** Searches the workspace, or the saved conversations unless `isLive`. */
+export function useSearch(typedQuery: string, isLive: boolean): SearchResult {
   const session = useSession();
-  const isLive = useIsLive();
   const query = useDebouncedValue(typedQuery, DEBOUNCE_MS) ?? '';
   const search = useInfiniteQuery({
     queryKey: ['search', session.workspaceId, query, isLive],
@@ -69,7 +66,6 @@ export function useSearch(typedQuery: string): SearchResult {
   const pendingStatus = search.isFetchingNextPage ? 'loading' : availableStatus;
   return {
     query,
-    isSavedOnly: !isLive,
     hits: getUniqueHits(search.data?.pages ?? []),
     isSearching: query !== typedQuery || search.isPending || search.isPlaceholderData,
     error: search.isLoadingError ? search.error : null,

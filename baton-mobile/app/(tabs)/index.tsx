@@ -2,7 +2,6 @@ import { searchQuerySchema } from '@baton/core/commands/team';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { ConnectionBanner } from '../../components/connection/ConnectionBanner';
 import { InboxContent } from '../../components/inbox/InboxContent';
 import { InboxHeader } from '../../components/inbox/InboxHeader';
 import { InboxTabs } from '../../components/inbox/InboxTabs';
@@ -34,7 +33,7 @@ export default function InboxScreen(): ReactElement {
   );
   return (
     <Screen header={header} background="surface">
-      {hasSearchText ? <ConnectionBanner /> : <InboxContent />}
+      {!hasSearchText && <InboxContent />}
       {query.success && <SearchResults query={query.data} />}
     </Screen>
   );

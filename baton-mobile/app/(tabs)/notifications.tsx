@@ -5,18 +5,20 @@ import { MarkAllReadButton } from '../../components/notifications/MarkAllReadBut
 import { NotificationList } from '../../components/notifications/NotificationList';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
+import { useLayoutLock } from '../../hooks/useLayoutLock';
 
 export default function NotificationsScreen(): ReactElement {
+  const [isLayoutLocked, layoutLock] = useLayoutLock();
   return (
     <Screen
       background="surface"
       header={
         <Header title={t('notifications.title')} actions={<MarkAllReadButton />}>
-          <ConnectionBanner />
+          <ConnectionBanner isLayoutLocked={isLayoutLocked} />
         </Header>
       }
     >
-      <NotificationList />
+      <NotificationList layoutLock={layoutLock} />
     </Screen>
   );
 }

@@ -60,9 +60,7 @@ export function ConversationList({
         {...LIST_KEYBOARD_PROPS}
         refreshing={isRefreshing}
         onRefresh={refreshData}
-        onScrollBeginDrag={() => layoutLock.beginInteraction('drag')}
-        onScrollEndDrag={() => layoutLock.endInteraction('drag')}
-        onScroll={layoutLock.extendLock}
+        {...layoutLock.scrollHandlers}
         onEndReached={handleLoadNextPage}
         onEndReachedThreshold={1}
         ListEmptyComponent={

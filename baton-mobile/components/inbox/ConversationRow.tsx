@@ -54,12 +54,7 @@ function LoadedRow({
 
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
-      <View
-        collapsable={false}
-        onTouchStart={() => layoutLock.beginInteraction('touch')}
-        onTouchEnd={() => layoutLock.endInteraction('touch')}
-        onTouchCancel={() => layoutLock.endInteraction('touch')}
-      >
+      <View collapsable={false} {...layoutLock.touchHandlers}>
         <Touchable
           accessibilityActions={enabledActions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={handleAccessibilityAction}

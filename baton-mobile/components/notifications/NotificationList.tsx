@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AUTOSCROLL_THRESHOLD } from '../../constants/list';
 import { useIsLive } from '../../hooks/useIsLive';
+import type { LayoutLockControls } from '../../hooks/useLayoutLock';
 import { useSession } from '../../hooks/useSession';
 import { useNotificationStore } from '../../store/notification.store';
 import { loadNotifications, loadOlderNotifications } from '../../sync/notification.sync';
@@ -15,7 +16,11 @@ import { NotificationRow } from './NotificationRow';
 
 const ESTIMATED_ROW_HEIGHT = 90;
 
-export function NotificationList(): ReactElement {
+interface Props {
+  layoutLock: LayoutLockControls;
+}
+
+export function NotificationList({ layoutLock }: Props): ReactElement {
   const session = useSession();
   const isLive = useIsLive();
   const notifications = useNotificationStore((state) => state.notifications);
@@ -34,7 +39,12 @@ export function NotificationList(): ReactElement {
 
   const footerStatus = status === 'loaded' || !isLive ? 'none' : status;
   return (
-    <View role="region" aria-label={t('notifications.title')} className="flex-1">
+    <View
+      role="region"
+      aria-label={t('notifications.title')}
+      className="flex-1"
+      {...layoutLock.touchHandlers}
+    >
       <LegendList
         data={notifications}
         keyExtractor={({ id }) => id}
@@ -46,6 +56,7 @@ export function NotificationList(): ReactElement {
           autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
         }}
         style={{ flex: 1 }}
+        {...layoutLock.scrollHandlers}
         onEndReached={() => loadOlderNotifications(session)}
         ListFooterComponent={<NextPageFooter status={footerStatus} onLoad={handleRetry} />}
       />

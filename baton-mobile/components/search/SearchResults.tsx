@@ -4,9 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { MAX_BAR_FONT_SCALE } from '../../constants/theme';
+import { useIsLive } from '../../hooks/useIsLive';
+import { useLayoutLock } from '../../hooks/useLayoutLock';
+import { useLockedValue } from '../../hooks/useLockedValue';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useSearch, type SearchResult } from '../../hooks/useSearch';
 import { getErrorMessage } from '../../lib/error-message';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { NextPageFooter } from '../inbox/NextPageFooter';
 import { ESTIMATED_ROW_HEIGHT } from '../inbox/RowLayout';
 import { EmptyState } from '../ui/EmptyState';
@@ -35,11 +39,15 @@ interface Props {
 }
 
 export function SearchResults({ query }: Props): ReactElement {
-  const search = useSearch(query);
+  const [isLayoutLocked, layoutLock] = useLayoutLock(query);
+  // A change of connection status replaces the hits.
+  const isLive = useLockedValue(useIsLive(), isLayoutLocked);
+  const search = useSearch(query, isLive);
   const listRef = useScrollReset(search.query);
 
   return (
     <View role="region" aria-label={t('search.results')} className="flex-1">
+      <ConnectionBanner isLayoutLocked={isLayoutLocked} />
       <View className="min-h-9 flex-row items-center gap-2 border-hairline border-b-hair bg-page px-4">
         <Text
           variant="chip"
@@ -48,28 +56,31 @@ export function SearchResults({ query }: Props): ReactElement {
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           className="flex-1"
         >
-          {search.isSavedOnly ? t('search.savedScope') : t('search.scope')}
+          {isLive ? t('search.scope') : t('search.savedScope')}
         </Text>
         {search.isSearching && search.hits.length > 0 && <Spinner />}
       </View>
       {search.hits.length === 0 ? (
         <SearchPlaceholder search={search} />
       ) : (
-        <LegendList
-          ref={listRef}
-          data={search.hits}
-          dataKey={search.query}
-          keyExtractor={(hit) => hit.conversation_id}
-          renderItem={({ item }) => <SearchHitRow hit={item} />}
-          recycleItems
-          estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-          style={{ flex: 1 }}
-          {...LIST_KEYBOARD_PROPS}
-          onEndReached={search.loadNextPage}
-          ListFooterComponent={
-            <NextPageFooter status={search.nextPageStatus} onLoad={search.loadNextPage} />
-          }
-        />
+        <View className="flex-1" {...layoutLock.touchHandlers}>
+          <LegendList
+            ref={listRef}
+            data={search.hits}
+            dataKey={search.query}
+            keyExtractor={(hit) => hit.conversation_id}
+            renderItem={({ item }) => <SearchHitRow hit={item} />}
+            recycleItems
+            estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+            style={{ flex: 1 }}
+            {...LIST_KEYBOARD_PROPS}
+            {...layoutLock.scrollHandlers}
+            onEndReached={search.loadNextPage}
+            ListFooterComponent={
+              <NextPageFooter status={search.nextPageStatus} onLoad={search.loadNextPage} />
+            }
+          />
+        </View>
       )}
     </View>
   );

@@ -35,3 +35,9 @@ describe('when Android reports a denial and can ask again', () => {
     expect(await getNotificationPermission()).toBe('denied');
   });
 });
+
+it('the permission is denied when Android grants it but notifications are switched off', async () => {
+  getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: true, canAskAgain: true });
+
+  expect(await getNotificationPermission()).toBe('denied');
+});

@@ -15,7 +15,8 @@ function parsePermission(
   { granted, status, canAskAgain }: NotificationPermissionsStatus,
   hasRequested: boolean,
 ): NotificationPermission {
-  if (granted) return 'granted';
+  // On Android, `granted` ignores whether the app's notifications are switched off.
+  if (granted) return status === PermissionStatus.DENIED ? 'denied' : 'granted';
   if (hasRequested && status === PermissionStatus.DENIED) return 'denied';
   return canAskAgain ? 'requestable' : 'denied';
 }

@@ -35,7 +35,14 @@ async function warmUpJobTrigger(stack: Stack, id: string): Promise<void> {
   const ids = { id, workspace_id: id, conversation_id: id, message_id: id };
   const payload = { ...ids, type: 'mention', workspace_name: '', title: '', body: '' } as const;
   await jobRef.create({
-    task: { type: 'push', workspace_id: id, member_ids: [], actor_id: null, payload },
+    task: {
+      type: 'push',
+      workspace_id: id,
+      member_ids: [],
+      actor_id: null,
+      pref_name: null,
+      payload,
+    },
     attempt_count: 0,
     due_at: Date.now(),
   });

@@ -1,4 +1,4 @@
-import { pushPayloadSchema } from '@baton/core/models/notification';
+import { prefNameSchema, pushPayloadSchema } from '@baton/core/models/notification';
 import { tagSchema } from '@baton/core/models/tag';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -26,6 +26,7 @@ const taskSchema = z.discriminatedUnion('type', [
     ...workspaceTask,
     member_ids: z.array(z.string()),
     actor_id: z.string().nullable(),
+    pref_name: prefNameSchema.nullable(),
     payload: pushPayloadSchema,
   }),
   z.object({

@@ -3,7 +3,7 @@ import { createPreview } from '@baton/core/conversation/preview';
 import { describeEventAnonymously } from '@baton/core/conversation/system-messages';
 import type { Conversation } from '@baton/core/models/conversation';
 import type { Workspace } from '@baton/core/models/workspace';
-import { getRecipientIds } from '@baton/core/notifications/eligibility';
+import { getPrefName, getRecipientIds } from '@baton/core/notifications/eligibility';
 import type { BackendContext } from '../context';
 import { deriveUuid } from '../repositories/derive-uuid';
 import { enqueueJob } from '../repositories/job.repository';
@@ -67,6 +67,7 @@ export async function stageAlert(
       workspace_id: workspace.id,
       member_ids: recipientIds,
       actor_id: actorId,
+      pref_name: getPrefName(alert),
       payload,
     },
     now: context.getTime(),

@@ -20,9 +20,7 @@ export async function deliverPushes(
   if (!pushSender) return;
   const [payload, subscriptions] = await Promise.all([
     completePayload(db, task),
-    Promise.all(
-      task.member_ids.map((memberId) => listEligibleSubscriptions(db, task.payload, memberId)),
-    ),
+    Promise.all(task.member_ids.map((memberId) => listEligibleSubscriptions(db, task, memberId))),
   ]);
   const results = await Promise.allSettled(
     subscriptions.flat().map(async (subscription) => pushSender.sendPush(subscription, payload)),
@@ -59,7 +57,7 @@ async function completePayload(
 
 async function listEligibleSubscriptions(
   db: Firestore,
-  { workspace_id, type }: PushPayload,
+  { workspace_id, pref_name }: TaskOf<'push'>,
   memberId: string,
 ): Promise<DevicePushSubscription[]> {
   const memberRef = getMemberRef(db, workspace_id, memberId);
@@ -71,5 +69,5 @@ async function listEligibleSubscriptions(
         .limit(MAX_DEVICES_PER_MEMBER),
     ),
   ]);
-  return isPushEnabled(type, prefs.data() ?? null) ? subscriptions : [];
+  return isPushEnabled(pref_name, prefs.data() ?? null) ? subscriptions : [];
 }

@@ -29,7 +29,10 @@ export const notificationPrefsSchema = z.object({
 });
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 
-export const DEFAULT_NOTIFICATION_PREFS: Omit<NotificationPrefs, 'member_id'> = {
+export const prefNameSchema = notificationPrefsSchema.keyof().exclude(['member_id']);
+export type PrefName = z.infer<typeof prefNameSchema>;
+
+export const DEFAULT_NOTIFICATION_PREFS: Record<PrefName, boolean> = {
   new_conversations: true,
   assigned_messages: true,
   mentions: true,

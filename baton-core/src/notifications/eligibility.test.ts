@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { Action } from '../conversation/actions';
+import type { Action, Alert } from '../conversation/actions';
 import {
   buildAssign,
   buildMember,
@@ -7,7 +7,7 @@ import {
   buildVisitorMessage,
   ConversationSimulator,
 } from '../test/builders';
-import { getRecipientIds, isPushEnabled } from './eligibility';
+import { getPrefName, getRecipientIds, isPushEnabled } from './eligibility';
 
 const MEMBERS = [
   buildMember('ana'),
@@ -38,22 +38,33 @@ describe('getRecipientIds', () => {
   });
 });
 
-describe.each([
-  ['new_conversation', 'new_conversations'],
-  ['new_message', 'assigned_messages'],
-  ['mention', 'mentions'],
-] as const)('a %s push', (type, pref) => {
+const DISABLED_PREFS = {
+  member_id: 'ana',
+  new_conversations: false,
+  assigned_messages: false,
+  mentions: false,
+};
+
+describe.each<[Alert['type'], Alert['recipients'], string]>([
+  ['new_conversation', 'online_members', 'new_conversations'],
+  ['new_message', ['ana'], 'assigned_messages'],
+  ['mention', ['ana'], 'mentions'],
+])('a %s push to %j', (type, recipients, expectedPref) => {
+  const prefName = getPrefName({ type, recipients });
+
   it('is enabled by default', () => {
-    expect(isPushEnabled(type, null)).toBe(true);
+    expect(isPushEnabled(prefName, null)).toBe(true);
   });
 
-  it(`is disabled by the ${pref} pref`, () => {
-    const prefs = {
-      member_id: 'ana',
-      new_conversations: true,
-      assigned_messages: true,
-      mentions: true,
-    };
-    expect(isPushEnabled(type, { ...prefs, [pref]: false })).toBe(false);
+  it.each([true, false])(`follows ${expectedPref}: %s`, (isEnabled) => {
+    expect(isPushEnabled(prefName, { ...DISABLED_PREFS, [expectedPref]: isEnabled })).toBe(
+      isEnabled,
+    );
   });
+});
+
+it('no pref disables the push for a message in an unassigned human chat', () => {
+  const prefName = getPrefName({ type: 'new_message', recipients: 'online_members' });
+
+  expect(isPushEnabled(prefName, DISABLED_PREFS)).toBe(true);
 });

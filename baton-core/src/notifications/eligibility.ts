@@ -3,7 +3,7 @@ import { hasAccess, type Member } from '../models/member';
 import {
   DEFAULT_NOTIFICATION_PREFS,
   type NotificationPrefs,
-  type NotificationType,
+  type PrefName,
 } from '../models/notification';
 
 const PREF_BY_TYPE = {
@@ -27,7 +27,15 @@ export function getRecipientIds(alert: Alert, members: Member[]): string[] {
   return memberIds.filter((memberId) => memberId !== senderId);
 }
 
+/** The pref that switches the alert's push off. A message in an unassigned chat has none. */
+export function getPrefName({
+  type,
+  recipients,
+}: Pick<Alert, 'type' | 'recipients'>): PrefName | null {
+  return type === 'new_message' && recipients === 'online_members' ? null : PREF_BY_TYPE[type];
+}
+
 /** Whether a recipient of a Notification row also gets a push. */
-export function isPushEnabled(type: NotificationType, prefs: NotificationPrefs | null): boolean {
-  return (prefs ?? DEFAULT_NOTIFICATION_PREFS)[PREF_BY_TYPE[type]];
+export function isPushEnabled(prefName: PrefName | null, prefs: NotificationPrefs | null): boolean {
+  return prefName === null || (prefs ?? DEFAULT_NOTIFICATION_PREFS)[prefName];
 }

@@ -37,6 +37,19 @@ test('offers a jump to a reply that arrives while the visitor is scrolled up', a
   await expect(widget.getMessage('We do.')).toBeInViewport();
 });
 
+test('stays at the newest message when the window shrinks to phone size', async ({
+  widget,
+  chat,
+}) => {
+  await widget.page.setViewportSize({ width: 1024, height: 1000 });
+  await expect(widget.panel).toHaveCSS('--viewport-width', '1024px');
+  await widget.page.setViewportSize({ width: 360, height: 640 });
+
+  await chat.sendReply('We do.');
+
+  await expect(widget.getMessage('We do.')).toBeInViewport();
+});
+
 test('scrolls Retry into view when the newest message fails', async ({ widget }) => {
   await widget.page.clock.install();
   await widget.page.route('**/visitor', () => {});

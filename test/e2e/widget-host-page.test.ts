@@ -34,6 +34,15 @@ test('looks the same under hostile host CSS', async ({ widget }) => {
   expect(image.equals(expectedImage)).toBe(true);
 });
 
+test('follows the browser’s default font size', async ({ widget }) => {
+  const session = await widget.page.context().newCDPSession(widget.page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+
+  await widget.open();
+
+  await expect(widget.thread).toHaveCSS('font-size', '30px');
+});
+
 test('works without the APIs that plain http pages lack', async ({ widget }) => {
   await widget.page.addInitScript(() => {
     Object.defineProperty(window, 'isSecureContext', { value: false });

@@ -9,7 +9,7 @@
   content: none !important;
 }
 
-/* Lengths are in px throughout, because the host page controls rem. */
+/* The host page controls rem. Font sizes use em and keywords, which follow the browser's setting. */
 .root {
   --page: #f5f5f7;
   --surface: #fff;
@@ -32,7 +32,7 @@
   color-scheme: light dark;
   direction: ltr;
   font:
-    15px/20px Inter,
+    0.9375em/calc(4em / 3) Inter,
     system-ui,
     sans-serif;
   -webkit-tap-highlight-color: transparent;
@@ -134,9 +134,9 @@ button:active {
   min-width: 24px;
   padding: 0 4px;
   border: 2px solid #fff;
-  border-radius: 12px;
+  border-radius: 1em;
   background: #d70015;
-  font-size: 12px;
+  font-size: 0.8em;
 }
 
 @media (prefers-reduced-motion) {

@@ -4,15 +4,18 @@ button[aria-disabled='true'] {
 }
 
 .chip {
-  padding: 0 16px;
+  max-width: 100%;
+  padding: 4px 16px;
   border: 1px solid var(--hairline);
   background: var(--surface);
   color: var(--accent);
-  font-size: 13px;
+  font-size: small;
 }
 
-.chip:hover {
-  border-color: var(--accent);
+@media (hover) {
+  .chip:hover {
+    border-color: var(--accent);
+  }
 }
 
 .primary,
@@ -23,7 +26,7 @@ button[aria-disabled='true'] {
 
 .error {
   color: var(--error);
-  font-size: 13px;
+  font-size: small;
 }
 
 .panel {
@@ -75,7 +78,7 @@ button[aria-disabled='true'] {
   border-bottom: 1px solid var(--hairline);
   background: var(--surface);
   color: var(--secondary);
-  font-size: 13px;
+  font-size: small;
 }
 
 .logo {
@@ -87,7 +90,7 @@ button[aria-disabled='true'] {
 h2 {
   overflow: hidden;
   color: var(--text);
-  font-size: 16px;
+  font-size: medium;
   font-weight: 600;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -100,6 +103,7 @@ h2 {
   gap: 8px;
   padding: 8px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .contact {
@@ -111,7 +115,7 @@ h2 {
   border-radius: 24px 24px 0 0;
   background: var(--surface);
   color: var(--secondary);
-  font-size: 13px;
+  font-size: small;
 }
 
 .contact .actions {
@@ -133,7 +137,7 @@ textarea,
   border-radius: 12px;
   background: var(--field);
   color: var(--text);
-  font-size: 16px;
+  font-size: medium;
 }
 
 :is(input, textarea, .thread):focus-visible {
@@ -146,7 +150,10 @@ textarea,
 }
 
 ::placeholder {
+  overflow: hidden;
   color: var(--secondary);
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .composer {

@@ -64,9 +64,9 @@
 h3 {
   margin-bottom: 8px;
   color: var(--text);
-  font-size: 24px;
+  font-size: x-large;
   font-weight: 700;
-  line-height: 30px;
+  line-height: 1.25;
   letter-spacing: -0.5px;
 }
 
@@ -84,8 +84,14 @@ h3 {
   gap: 6px;
   margin: 12px 0 6px;
   color: var(--accent);
-  font-size: 13px;
+  font-size: small;
   font-weight: 600;
+}
+
+.sender bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .sender svg {
@@ -112,7 +118,7 @@ h3 {
 small {
   margin-left: auto;
   color: var(--secondary);
-  font-size: 12px;
+  font-size: 0.8em;
 }
 
 .ai {
@@ -144,11 +150,12 @@ small {
 
 .failure {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: end;
-  gap: 12px;
+  gap: 0 12px;
   color: var(--secondary);
-  font-size: 13px;
+  font-size: small;
   text-align: end;
 }
 
@@ -188,11 +195,12 @@ small {
   border-radius: 16px;
   background: var(--accent-tint);
   color: var(--accent);
-  font-size: 14px;
+  font-size: 0.934em;
 }
 
 .jump {
   position: sticky;
   bottom: 0;
   margin-top: -44px;
+  box-shadow: 0 0 0 3px var(--page);
 }

@@ -133,6 +133,20 @@ describe('starting a new conversation', () => {
     expect(await readConversation()).toMatchObject({ status: 'resolved' });
   });
 
+  it('labels the previous one with a name that the visitor gives later', async () => {
+    const { visitor, runJobs, readConversation } = await createRestartedScenario();
+    await visitor.run('updateVisitor', { name: 'Ingrid Berg' });
+    await runJobs('relabel_conversations');
+    expect(await readConversation()).toMatchObject({ visitor_label: 'Ingrid Berg' });
+  });
+
+  it('lets search find both by an email that the visitor gives later', async () => {
+    const { ana, visitor, runJobs } = await createRestartedScenario();
+    await visitor.run('updateVisitor', { email: 'ingrid@mail.example' });
+    await runJobs('relabel_conversations');
+    expect((await ana.run('search', { query: 'ingrid@mail.example' })).hits).toHaveLength(2);
+  });
+
   it('continues a conversation that is still open', async () => {
     const { visitor, target } = await createScenario();
     expect(await visitor.run('sendMessage', { body: 'Hi', start_new: true })).toMatchObject(target);

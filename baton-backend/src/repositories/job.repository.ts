@@ -12,6 +12,7 @@ export const JOBS_PATH = 'jobs';
 
 const workspaceTask = { workspace_id: z.string() };
 const memberTask = { ...workspaceTask, member_id: z.string() };
+const visitorTask = { ...workspaceTask, visitor_id: z.string() };
 
 const taskSchema = z.discriminatedUnion('type', [
   z.object({
@@ -29,12 +30,8 @@ const taskSchema = z.discriminatedUnion('type', [
     pref_name: prefNameSchema.nullable(),
     payload: pushPayloadSchema,
   }),
-  z.object({
-    type: z.literal('locate_visitor'),
-    ...workspaceTask,
-    visitor_id: z.string(),
-    ip_address: z.string(),
-  }),
+  z.object({ type: z.literal('locate_visitor'), ...visitorTask, ip_address: z.string() }),
+  z.object({ type: z.literal('relabel_conversations'), ...visitorTask }),
   z.object({
     type: z.literal('send_invitation'),
     ...memberTask,

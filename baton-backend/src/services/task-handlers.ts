@@ -6,7 +6,7 @@ import { recordDelivery, sendInvitation } from './invitation-mail.service';
 import { releaseAllConversations } from './member-release.service';
 import { deliverPushes } from './push.service';
 import { detachTag } from './tag.service';
-import { locateVisitor } from './visitor-profile.service';
+import { locateVisitor, relabelConversations } from './visitor-profile.service';
 
 /** Every task rereads the current state, so it may run twice, late or out of order. */
 export function runTask(context: BackendContext, task: Task): Promise<void> {
@@ -17,6 +17,8 @@ export function runTask(context: BackendContext, task: Task): Promise<void> {
       return deliverPushes(context, task);
     case 'locate_visitor':
       return locateVisitor(context, task);
+    case 'relabel_conversations':
+      return relabelConversations(context, task);
     case 'send_invitation':
       return sendInvitation(context, task);
     case 'release_member':

@@ -17,7 +17,11 @@ import { decideChange, stageChange, type LoadedConversation } from './conversati
 import { isMessageReplay } from './message-replay';
 import { getCounterRef, stageIncrement } from './rate-limit.service';
 import { readVisitorDocuments, type VisitorDocuments } from './visitor-documents.service';
-import { stageVisitorProfile, type VisitorCaller } from './visitor-profile.service';
+import {
+  stageContactCopies,
+  stageVisitorProfile,
+  type VisitorCaller,
+} from './visitor-profile.service';
 
 interface VisitorRequest {
   context: BackendContext;
@@ -117,29 +121,22 @@ async function stageFollowUp(
 
   stageIncrement(context, writer, 'visitorMessagesPerMinute', documents.counter);
   writeReceipt(writer, documents.receipt.ref, context.getTime());
-  if (command.command === 'updateVisitor') stageVisitorUpdate(request, loaded, command);
+  if (command.command === 'updateVisitor') stageVisitorUpdate(request, command);
   else await stageAction(request, loaded, command.client_id, { type: 'askForHuman' });
   return loaded.conversation.id;
 }
 
 function stageVisitorUpdate(
   { context, writer, caller, documents }: VisitorRequest,
-  { workspace, conversation }: LoadedConversation,
   command: VisitorCommand<'updateVisitor'>,
 ): void {
   const visitor = stageVisitorProfile(context, writer, documents.profile, {
-    workspaceId: workspace.id,
+    workspaceId: documents.workspace.id,
     caller,
     command,
   });
-  if (!command.name && !command.email) return;
-  indexVisitor(context.db, writer, conversation, visitor);
-  patchConversation(
-    writer,
-    documents.conversation,
-    { visitor_label: getVisitorLabel(visitor) },
-    context.getTime(),
-  );
+  if (command.name || command.email)
+    stageContactCopies(context, writer, documents.conversation, visitor);
 }
 
 async function stageAction(

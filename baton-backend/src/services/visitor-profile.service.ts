@@ -1,15 +1,17 @@
-import type { UploadedPage } from '@baton/core/commands/visitor';
-import type { PageView, Visitor } from '@baton/core/models/visitor';
+import type { Conversation } from '@baton/core/models/conversation';
+import { getVisitorLabel, type Visitor } from '@baton/core/models/visitor';
 import Bowser from 'bowser';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
-import { deriveUuid } from '../repositories/derive-uuid';
+import { updateInPages } from '../repositories/bulk-update';
+import { patchConversation } from '../repositories/conversation.repository';
 import { enqueueJob, type TaskOf } from '../repositories/job.repository';
 import { getCollection, getWorkspaceRef } from '../repositories/references';
-import { writeIfUnchanged, type Writer } from '../repositories/unit-of-work';
+import { indexVisitor } from '../repositories/search.repository';
+import { requireData, writeIfUnchanged, type Writer } from '../repositories/unit-of-work';
+import { createPageViews, type PageUpload } from './page-views';
 
 const VISIT_TIMEOUT_MS = 30 * 60_000;
-const MAX_PAGE_AGE_MS = 30 * 24 * 3_600_000;
 /** `last_seen_at` alone is rewritten at most this often. */
 const LAST_SEEN_RESOLUTION_MS = 30_000;
 
@@ -22,15 +24,10 @@ export interface VisitorCaller {
 interface ProfileUpdate {
   workspaceId: string;
   caller: VisitorCaller;
-  command: {
-    client_id: string;
-    name?: string | null;
-    email?: string | null;
-    pages?: UploadedPage[] | null;
-  };
+  command: PageUpload & { name?: string | null; email?: string | null };
 }
 
-/** Stages the visitor's profile, page views and geolocation job. Returns the updated profile. */
+/** Stages the visitor's profile, page views and jobs. Returns the updated profile. */
 export function stageVisitorProfile(
   context: BackendContext,
   writer: Writer,
@@ -51,29 +48,54 @@ export function stageVisitorProfile(
     email: command.email ?? previous.email,
   };
 
-  const isUnchanged =
-    snapshot.exists &&
-    visitor.name === previous.name &&
-    visitor.email === previous.email &&
-    now - previous.last_seen_at < LAST_SEEN_RESOLUTION_MS;
-  if (!isUnchanged) writeIfUnchanged(writer, snapshot, visitor);
+  const isContactChanged = visitor.name !== previous.name || visitor.email !== previous.email;
+  const isLastSeenStale = now - previous.last_seen_at >= LAST_SEEN_RESOLUTION_MS;
+  if (!snapshot.exists || isContactChanged || isLastSeenStale)
+    writeIfUnchanged(writer, snapshot, visitor);
   for (const pageView of pageViews)
     writer.set(getCollection(snapshot.ref, 'page_views').doc(pageView.id), pageView);
 
+  const job = { key: `${command.client_id}.${visitor.id}`, now };
+  const ids = { workspace_id: workspaceId, visitor_id: visitor.id };
   const isNewVisit = !snapshot.exists || visitor.visit_count > previous.visit_count;
   if (isNewVisit && caller.ipAddress) {
     enqueueJob(context.db, writer, {
-      key: `${command.client_id}.${visitor.id}`,
-      task: {
-        type: 'locate_visitor',
-        workspace_id: workspaceId,
-        visitor_id: visitor.id,
-        ip_address: caller.ipAddress,
-      },
-      now,
+      ...job,
+      task: { type: 'locate_visitor', ...ids, ip_address: caller.ipAddress },
     });
   }
+  if (snapshot.exists && isContactChanged) {
+    enqueueJob(context.db, writer, { ...job, task: { type: 'relabel_conversations', ...ids } });
+  }
   return visitor;
+}
+
+/** Stages a conversation's copies of the visitor's name and email: its label and its search entry. */
+export function stageContactCopies(
+  { db, getTime }: BackendContext,
+  writer: Writer,
+  snapshot: DocumentSnapshot<Conversation>,
+  visitor: Visitor,
+): void {
+  indexVisitor(db, writer, requireData(snapshot), visitor);
+  patchConversation(writer, snapshot, { visitor_label: getVisitorLabel(visitor) }, getTime());
+}
+
+/** A command updates only the visitor's current conversation. This covers the earlier ones. */
+export function relabelConversations(
+  context: BackendContext,
+  { workspace_id, visitor_id }: TaskOf<'relabel_conversations'>,
+): Promise<void> {
+  const workspaceRef = getWorkspaceRef(context.db, workspace_id);
+  const visitorRef = getCollection(workspaceRef, 'visitors').doc(visitor_id);
+  const query = getCollection(workspaceRef, 'conversations').where('visitor_id', '==', visitor_id);
+  return updateInPages(query, async (writer, snapshots) => {
+    // Read after the conversations, so that a concurrent job's newer name is never reverted.
+    const visitor = requireData(await visitorRef.get());
+    for (const snapshot of snapshots) {
+      if (snapshot.data().is_superseded) stageContactCopies(context, writer, snapshot, visitor);
+    }
+  });
 }
 
 export async function locateVisitor(
@@ -124,34 +146,4 @@ function recordActivity(visitor: Visitor, time: number): Visitor {
     last_seen_at: Math.max(visitor.last_seen_at, time),
     visit_count: visitor.visit_count + (isNewVisit ? 1 : 0),
   };
-}
-
-function createPageViews(
-  visitorId: string,
-  { client_id, pages }: ProfileUpdate['command'],
-  now: number,
-): PageView[] {
-  const uploadedPages = pages ?? [];
-  return uploadedPages.flatMap((page, index) => {
-    const url = sanitizePageUrl(page.url);
-    if (!url) return [];
-    // The browser's clock is not trusted. A separate bound for each page preserves their order.
-    const latestTime = now - (uploadedPages.length - 1 - index);
-    const reportedTime = Math.max(page.viewed_at ?? now, now - MAX_PAGE_AGE_MS);
-    return {
-      id: deriveUuid(`${visitorId}.${client_id}.${index}`),
-      visitor_id: visitorId,
-      url,
-      title: page.title || null,
-      referrer: sanitizePageUrl(page.referrer ?? ''),
-      viewed_at: Math.round(Math.min(reportedTime, latestTime)),
-    };
-  });
-}
-
-/** Removes credentials, query and fragment. Returns null unless the URL is http(s). */
-function sanitizePageUrl(text: string): string | null {
-  if (!URL.canParse(text)) return null;
-  const { protocol, origin, pathname } = new URL(text);
-  return protocol === 'https:' || protocol === 'http:' ? origin + pathname : null;
 }

@@ -20,18 +20,26 @@ export function DeletionRequestRow({ request }: Props): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (!member) return null;
+  const label = t('team.deletion.action', { name: member.display_name });
+  if (isLastAdmin) {
+    return (
+      <SettingsRow
+        icon="hourglass-outline"
+        label={label}
+        description={t('team.deletion.lastAdmin')}
+      />
+    );
+  }
   return (
     <>
       <SettingsRow
         icon="trash-outline"
-        label={t('team.deletion.action', { name: member.display_name })}
-        description={
-          isLastAdmin
-            ? t('team.deletion.lastAdmin')
-            : t('team.deletion.requestedOn', { date: format(request.requested_at, 'MMM d') })
-        }
+        label={label}
+        description={t('team.deletion.requestedOn', {
+          date: format(request.requested_at, 'MMM d'),
+        })}
         isDestructive
-        disabled={isOffline || isLastAdmin}
+        disabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

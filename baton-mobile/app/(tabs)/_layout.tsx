@@ -58,6 +58,7 @@ export default function TabsLayout(): ReactElement {
           fontFamily: FONT_FAMILIES.semibold,
           fontSize: 11,
           color: colors['on-accent'],
+          boxShadow: `0 0 0 2px ${colors.surface}`,
         },
       }}
     >

@@ -20,7 +20,7 @@ export function ActionBarItem({ icon, label, shortLabel, isBusy, ...props }: Pro
     <Touchable
       aria-label={label}
       isBusy={isBusy}
-      className="min-h-11 min-w-11 items-center justify-center"
+      className="min-h-11 min-w-11 items-center justify-center px-0.5"
       {...props}
     >
       <View aria-hidden className="h-6 justify-center">

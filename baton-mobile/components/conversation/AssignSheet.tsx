@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { assignConversation } from '../../sync/control.sync';
 import type { ConversationSheetProps } from '../../types/conversation-sheet';
 import { sortAssignees } from '../../utils/assignees';
+import { getInlineName } from '../../utils/member-name';
 import { Avatar } from '../ui/Avatar';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
@@ -33,7 +34,11 @@ export function AssignSheet({
           <SheetRow
             key={id}
             role="radio"
-            label={id === memberId ? t('conversation.assign.ownName', { name }) : name}
+            label={
+              id === memberId
+                ? t('conversation.assign.ownName', { name: getInlineName(name) })
+                : name
+            }
             description={t(`common.${availability}`)}
             leading={<Avatar name={name} imageUrl={avatar_url} presence={availability} />}
             isSelected={id === conversation.assignee_id}

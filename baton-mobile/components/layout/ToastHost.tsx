@@ -19,7 +19,7 @@ function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): R
   return (
     <View
       role="alert"
-      className="pointer-events-none max-w-[90%] flex-row items-center gap-2 rounded-2xl bg-primary px-4 py-3"
+      className="pointer-events-none max-w-[90%] flex-row items-center gap-2 rounded-2xl bg-primary px-4 py-3 md:max-w-xl"
     >
       {type === 'error' && <Icon name="alert-circle-outline" size={20} color="surface" />}
       <Text variant="preview" weight="medium" color="surface" className="min-w-0 shrink">

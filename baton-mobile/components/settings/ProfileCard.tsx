@@ -15,6 +15,9 @@ import { SettingsCard } from '../ui/SettingsCard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+// Above this scale, a long first name breaks mid-word on a 360-point screen.
+const MAX_NAME_FONT_SCALE = 1.5;
+
 export function ProfileCard(): ReactElement {
   const member = useMember(useSession().memberId);
   const isLive = useIsLive();
@@ -40,7 +43,7 @@ export function ProfileCard(): ReactElement {
           presence={member.availability}
         />
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
             {member.display_name}
           </Text>
           <Text variant="preview" color="secondary" numberOfLines={1}>

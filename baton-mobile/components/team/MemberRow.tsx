@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
-import { getMemberLabel } from '../../utils/member-name';
+import { getInlineName, getMemberLabel } from '../../utils/member-name';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -21,7 +21,7 @@ export function MemberRow({ member, onPress }: Props): ReactElement {
   const presence = hasAccess(member) ? member.availability : undefined;
 
   const name = getMemberLabel(member);
-  const title = member.id === memberId ? t('team.ownName', { name }) : name;
+  const title = member.id === memberId ? t('team.ownName', { name: getInlineName(name) }) : name;
   const subtitle = delivery ? t(`team.delivery.${delivery}`) : member.email;
   const roleLabel = t(`team.roles.${member.role}`);
   const presenceLabels = presence ? [t(`common.${presence}`)] : [];

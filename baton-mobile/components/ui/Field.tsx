@@ -85,7 +85,7 @@ export function Field({
           readOnly={disabled}
           placeholderTextColor={colors.secondary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 self-stretch py-3 pr-3.5 font-regular text-[16px] text-primary web:outline-none ${icon ? 'pl-2.5' : 'pl-0'} ${inputProps.multiline ? 'max-h-60 min-h-40' : ''} ${disabled ? 'opacity-60' : ''}`}
+          className={`min-w-0 flex-1 self-stretch py-3 pr-3.5 font-regular text-[16px] text-primary web:text-ellipsis web:outline-none ${icon ? 'pl-2.5' : 'pl-0'} ${inputProps.multiline ? 'max-h-60 min-h-40' : ''} ${disabled ? 'opacity-60' : ''}`}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -39,7 +39,7 @@ export function SheetContent({ title, onCloseRequest, children }: Props): ReactE
               variant="heading"
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              className="min-w-0 flex-1 py-2"
+              className="my-2 min-w-0 flex-1"
             >
               {title}
             </Text>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSessionStore } from '../../store/session.store';
 import { SignOutButton } from '../auth/SignOutButton';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Header } from '../ui/Header';
@@ -27,7 +28,9 @@ export function WorkspacePicker({ activeWorkspaceId, onSelect }: Props): ReactEl
     <Screen
       isScrollable
       header={
-        <Header title={t('auth.picker.title')} subtitle={email} hasBackButton={isSwitching} />
+        <Header title={t('auth.picker.title')} subtitle={email} hasBackButton={isSwitching}>
+          {isSwitching && <ConnectionBanner />}
+        </Header>
       }
     >
       <SettingsCard>

@@ -12,7 +12,7 @@ interface Props {
 
 export function EmptyState({ icon, message, children }: Props): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-4 px-8 py-12">
+    <View className="shrink grow items-center justify-center gap-4 overflow-hidden px-8 py-12">
       <Icon name={icon} size={64} color="line" />
       <Text color="secondary" className="max-w-72 text-center">
         {message}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ConversationCommandName } from '@baton/core/commands/team';
 import type { Conversation } from '@baton/core/models/conversation';
 import type { Workspace } from '@baton/core/models/workspace';
@@ -12,6 +13,12 @@ import type { WorkerPool } from './worker-pool';
 /** Operators choose among this many recently active conversations, so that they collide. */
 const CONTENDED_CONVERSATION_COUNT = 8;
 const COMMANDS_PER_OPERATOR_ROUND = 4;
+/** Restores AI mode while an answer from the previous epoch may still be in progress. */
+const INTERRUPTION_ROUND: DrawnCommand[] = [
+  ['takeOver', {}],
+  ['returnToAi', {}],
+];
+const INTERRUPTION_PROBABILITY = 0.4;
 
 export interface SoakEnvironment {
   seed: string;
@@ -64,13 +71,15 @@ export function createVisitorClient(
 export function createOperatorClient(
   environment: SoakEnvironment,
   user: User,
-  sender: string,
+  operatorName: string,
 ): RoundRunner {
   const { seed, pool, faults, workspace, acknowledgedMessages } = environment;
-  const random = new SeededRandom(`${seed}:${sender}`);
-  let commandCount = 0;
+  const random = new SeededRandom(`${seed}:${operatorName}`);
+  let roundCount = 0;
 
   return async () => {
+    // One operator's rounds can overlap, so messages are ordered only within a round.
+    const sender = `${operatorName}-${++roundCount}`;
     const visitorMessages = acknowledgedMessages.filter((message) =>
       message.sender.startsWith('visitor'),
     );
@@ -78,9 +87,8 @@ export function createOperatorClient(
       visitorMessages.slice(-CONTENDED_CONVERSATION_COUNT),
     );
     let lastSeenConversation: Conversation | undefined;
-    for (let index = 0; index < COMMANDS_PER_OPERATOR_ROUND; index += 1) {
-      const client_id = `${sender}-${++commandCount}`;
-      const [command, fields] = drawCommand(environment, random, client_id);
+    for (const [index, [command, fields]] of drawRound(environment, random).entries()) {
+      const client_id = `${sender}-${index}`;
       const request = {
         ...fields,
         client_id,
@@ -103,12 +111,17 @@ export function createOperatorClient(
 
 type DrawnCommand = [ConversationCommandName, { body?: string; [field: string]: unknown }];
 
-function drawCommand(
-  { memberIds, tagIds }: SoakEnvironment,
-  random: SeededRandom,
-  clientId: string,
-): DrawnCommand {
-  const reply = { kind: 'reply', body: `Reply ${clientId}` };
+function drawRound(environment: SoakEnvironment, random: SeededRandom): DrawnCommand[] {
+  if (random.drawBoolean(INTERRUPTION_PROBABILITY)) return INTERRUPTION_ROUND;
+  return Array.from({ length: COMMANDS_PER_OPERATOR_ROUND }, () =>
+    drawCommand(environment, random),
+  );
+}
+
+function drawCommand({ memberIds, tagIds }: SoakEnvironment, random: SeededRandom): DrawnCommand {
+  // The checker identifies a message by its body.
+  const uniqueSuffix = randomUUID();
+  const reply = { kind: 'reply', body: `Reply ${uniqueSuffix}` };
   // Repeated entries weight the draw.
   return random.drawItem<DrawnCommand>([
     ['sendMessage', reply],
@@ -116,7 +129,11 @@ function drawCommand(
     ['sendMessage', { ...reply, take_over: true }],
     [
       'sendMessage',
-      { kind: 'note', body: `${NOTE_MARKER} ${clientId}`, mentions: [random.drawItem(memberIds)] },
+      {
+        kind: 'note',
+        body: `${NOTE_MARKER} ${uniqueSuffix}`,
+        mentions: [random.drawItem(memberIds)],
+      },
     ],
     ['takeOver', {}],
     ['returnToAi', {}],

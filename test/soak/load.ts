@@ -16,6 +16,8 @@ import {
 const WORKER_KILL_INTERVAL_MS = 3000;
 /** How many visitors send at the same moment. All operators do. */
 const VISITOR_CONCURRENCY = 5;
+/** A killed worker's transaction locks its conversation for a minute. Operators move on meanwhile. */
+const OPERATOR_ROUND_TIMEOUT_MS = 3000;
 
 export interface LoadOptions {
   visitorCount: number;
@@ -60,9 +62,15 @@ export async function sendLoad(
   const idleVisitors = (await createUsers(visitorCount)).map((user, index) =>
     createVisitorClient(environment, user, `visitor-${index}`),
   );
-  const operators = team.map((user, index) =>
-    createOperatorClient(environment, user, `operator-${index}`),
-  );
+  const operatorRounds: Promise<void>[] = [];
+  const operators = team.map((user, index): RoundRunner => {
+    const runRound = createOperatorClient(environment, user, `operator-${index}`);
+    return () => {
+      const round = runRound();
+      operatorRounds.push(round);
+      return Promise.race([round, sleep(OPERATOR_ROUND_TIMEOUT_MS)]);
+    };
+  });
 
   async function runNextVisitor(): Promise<void> {
     const runRound = idleVisitors.shift();
@@ -88,4 +96,5 @@ export async function sendLoad(
     ),
   );
   signal?.throwIfAborted();
+  await Promise.all(operatorRounds);
 }

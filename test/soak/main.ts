@@ -34,6 +34,7 @@ await runScript(async (signal) => {
     storedMessages: result.messages.length,
     acknowledgedMessages: result.acknowledgedMessages.length,
     aiReplies: result.messages.filter(({ sender_type }) => sender_type === 'ai').length,
+    takeovers: result.messages.filter(({ event }) => event?.type === 'taken_over').length,
     violations: violations.length,
   });
   if (violations.length > 0) throw new ScriptError(violations.join('\n'));

@@ -131,7 +131,10 @@ function filterBySet(collection: Query, field: string, keys: string[]): Query {
 }
 
 function toSetMap(keys: string[]): Record<string, true> {
-  return Object.fromEntries(keys.map((key) => [key, true]));
+  // V8 stores an object without a prototype as a hash table, and builds no hidden class per key.
+  const setMap = Object.create(null) as Record<string, true>;
+  for (const key of keys) setMap[key] = true;
+  return setMap;
 }
 
 function hashTerm(term: string): string {

@@ -9,7 +9,8 @@ export type WordTerms = string[];
 
 /** The index of `text`: every prefix of a spaced word; unigrams and bigrams of an unspaced run. */
 export function getIndexTerms(text: string): string[] {
-  const terms = splitWords(text).flatMap((word) => {
+  const wordsByText = new Map(splitWords(text).map((word) => [word.text, word]));
+  const terms = [...wordsByText.values()].flatMap((word) => {
     const characters = Array.from(foldText(word.text));
     return word.isUnspaced ? [...characters, ...getBigrams(characters)] : getPrefixes(characters);
   });

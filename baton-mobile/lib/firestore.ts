@@ -11,6 +11,7 @@ import {
 } from 'firebase/firestore';
 import type { ZodType } from 'zod';
 import type { Observer, Unsubscribe } from '../types/subscription';
+import { deferSubscription, waitForNextTask, type StreamObserver } from '../utils/deferral';
 import { createEmitter } from '../utils/emitter';
 import { subscribeWithRetry, type ListenerCallbacks } from './listener-recovery';
 
@@ -31,7 +32,7 @@ function createSnapshotObserver<Snapshot extends DocumentSnapshot | QuerySnapsho
   parse: (snapshot: Snapshot) => Value,
   observer: Observer<Value>,
   { onSuccess, onFailure }: ListenerCallbacks,
-): { next: (snapshot: Snapshot) => void; error: (error: Error) => void } {
+): StreamObserver<Snapshot> {
   let wasFromCache = false;
 
   function handleError(error: Error): void {
@@ -66,6 +67,7 @@ export function ignorePermissionDenied(error: unknown): void {
 }
 
 export async function fetchQuery<Value>(query: Query, schema: ZodType<Value>): Promise<Value[]> {
+  await waitForNextTask();
   const snapshot = await getDocsFromServer(query);
   return snapshot.docs.map((document) => parseSnapshot(document, schema));
 }
@@ -95,7 +97,9 @@ export function listenToQuery<Value>(
       for (const change of snapshot.docChanges()) valuesByPath.delete(change.doc.ref.path);
       next(snapshot);
     };
-    return onSnapshot(query, LISTEN_OPTIONS, handleSnapshot, error);
+    return deferSubscription({ next: handleSnapshot, error }, (snapshotObserver) =>
+      onSnapshot(query, LISTEN_OPTIONS, snapshotObserver),
+    );
   });
 }
 
@@ -111,6 +115,8 @@ export function listenToDocument<Value>(
   const parse = (snapshot: DocumentSnapshot): Value | null =>
     snapshot.exists() ? parseSnapshot(snapshot, schema) : null;
   return subscribeWithRetry((callbacks) =>
-    onSnapshot(reference, LISTEN_OPTIONS, createSnapshotObserver(parse, observer, callbacks)),
+    deferSubscription(createSnapshotObserver(parse, observer, callbacks), (snapshotObserver) =>
+      onSnapshot(reference, LISTEN_OPTIONS, snapshotObserver),
+    ),
   );
 }

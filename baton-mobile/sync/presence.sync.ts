@@ -9,6 +9,7 @@ import { isCurrentSession } from '../store/session.store';
 import { getSeenSeq } from '../store/thread.store';
 import type { Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
+import { waitForNextTask } from '../utils/deferral';
 import { createEmitter } from '../utils/emitter';
 import { getNextExpiryTime, summarizePresence } from '../utils/presence';
 import { combineUnsubscribes } from '../utils/subscriptions';
@@ -48,7 +49,10 @@ export function syncPresence(session: Session, conversationId: string): Unsubscr
 export function publishPresence(session: Session, conversationId: string): Unsubscribe {
   // After the session has ended a write would be denied, and the records expire without one.
   function runWrite(write: () => Promise<void>): void {
-    if (isCurrentSession(session)) write().catch(ignorePermissionDenied).catch(console.warn);
+    waitForNextTask()
+      .then(() => (isCurrentSession(session) ? write() : undefined))
+      .catch(ignorePermissionDenied)
+      .catch(console.warn);
   }
 
   let seenSeq = 0;

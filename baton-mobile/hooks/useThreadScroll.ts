@@ -25,7 +25,7 @@ interface Options {
   listRef: RefObject<LegendListRef | null>;
 }
 
-interface ThreadScroll {
+export interface ThreadScroll {
   /** The row that the list opens at. Null for the end of the list. */
   initialIndex: number | null;
   /** True once the list has displayed its initial position. */

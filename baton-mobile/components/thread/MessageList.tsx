@@ -1,23 +1,17 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { t } from 'i18next';
 import { useDeferredValue, type ReactElement, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
-import { LIST_KEYBOARD_PROPS } from '../../constants/list';
+import { View } from 'react-native';
 import { useThreadRows } from '../../hooks/useThreadRows';
-import { CENTER_ALIGNMENT, useThreadScroll } from '../../hooks/useThreadScroll';
+import { useThreadScroll } from '../../hooks/useThreadScroll';
 import type { Thread } from '../../types/thread';
 import { hasNewerMessages } from '../../utils/thread';
-import type { ThreadRow } from '../../utils/thread-rows';
 import { AiDraftBubble } from './AiDraftBubble';
 import { JumpToLatestButton } from './JumpToLatestButton';
-import { MessageListRow } from './MessageListRow';
 import { PageStatusRow } from './PageStatusRow';
+import { StaticRows } from './StaticRows';
+import { VirtualizedRows } from './VirtualizedRows';
 import { VisitorTypingBubble } from './VisitorTypingBubble';
-
-const ESTIMATED_ROW_HEIGHT = 64;
-const PAGE_STATUS_ROW_HEIGHT = 44;
-const DRAW_DISTANCE = 250;
 
 export interface MessageListProps {
   conversationId: string;
@@ -27,14 +21,10 @@ export interface MessageListProps {
   onShowLatest: () => void;
 }
 
-function getRowKey(row: ThreadRow): string {
-  return row.key;
-}
-
-function getRowType(row: ThreadRow): string {
-  return row.type === 'bubble' ? row.variant : row.type;
-}
-
+/**
+ * A virtualized list needs several frames to measure its rows and scroll to its end. So a thread
+ * opens as static rows, and the list mounts behind them after the first frame.
+ */
 export function MessageList({
   conversationId,
   thread,
@@ -43,64 +33,35 @@ export function MessageList({
   onShowLatest,
 }: MessageListProps): ReactElement {
   const rows = useThreadRows(conversationId, thread);
-  const {
-    initialIndex,
-    isReady,
-    isAtLatest,
-    canFollowEnd,
-    handleReady,
-    loadOlderPage,
-    loadNewerPage,
-  } = useThreadScroll({
-    conversationId,
-    thread,
-    rows,
-    listRef,
-  });
-  // The list is hidden until it has measured every row that it draws, so it starts with the fewest.
-  const drawDistance = useDeferredValue(isReady ? DRAW_DISTANCE : 0);
-  const isOldRange = hasNewerMessages(thread);
+  const scroll = useThreadScroll({ conversationId, thread, rows, listRef });
+  const isFirstFrame = useDeferredValue(false, true);
+  const isStatic = !scroll.isReady && scroll.initialIndex === null;
 
-  const footer = isOldRange ? (
-    <PageStatusRow status={thread.pageStatus.newer} onRetry={loadNewerPage} />
+  const header = <PageStatusRow status={thread.pageStatus.older} onRetry={scroll.loadOlderPage} />;
+  const footer = hasNewerMessages(thread) ? (
+    <PageStatusRow status={thread.pageStatus.newer} onRetry={scroll.loadNewerPage} />
   ) : (
     <View className="px-4 pb-3">
       <VisitorTypingBubble conversationId={conversationId} />
       {!isReadOnly && <AiDraftBubble conversationId={conversationId} />}
     </View>
   );
+  const content = { conversationId, rows, footer };
 
   return (
-    <View role="region" aria-label={t('thread.messages')} className="flex-1">
-      <LegendList
-        ref={listRef}
-        style={StyleSheet.absoluteFill}
-        data={rows}
-        renderItem={({ item }) => <MessageListRow conversationId={conversationId} row={item} />}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
-        itemsAreEqual={shallow}
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        estimatedHeaderSize={PAGE_STATUS_ROW_HEIGHT}
-        drawDistance={drawDistance}
-        recycleItems
-        alignItemsAtEnd
-        initialScrollAtEnd={initialIndex === null}
-        initialScrollIndex={
-          initialIndex === null ? undefined : { index: initialIndex, ...CENTER_ALIGNMENT }
-        }
-        maintainScrollAtEnd={canFollowEnd}
-        maintainVisibleContentPosition
-        {...LIST_KEYBOARD_PROPS}
-        ListHeaderComponent={
-          <PageStatusRow status={thread.pageStatus.older} onRetry={loadOlderPage} />
-        }
-        ListFooterComponent={footer}
-        onReady={handleReady}
-        onStartReached={loadOlderPage}
-        onEndReached={loadNewerPage}
-      />
-      {!isAtLatest && <JumpToLatestButton thread={thread} onPress={onShowLatest} />}
+    <View
+      role="region"
+      aria-label={t('thread.messages')}
+      aria-busy={!scroll.isReady}
+      className="flex-1"
+    >
+      {!isFirstFrame && (
+        <View aria-hidden={isStatic} className={`flex-1 ${isStatic ? 'web:invisible' : ''}`}>
+          <VirtualizedRows ref={listRef} scroll={scroll} header={header} {...content} />
+        </View>
+      )}
+      {isStatic && <StaticRows {...content} />}
+      {!scroll.isAtLatest && <JumpToLatestButton thread={thread} onPress={onShowLatest} />}
     </View>
   );
 }

@@ -17,15 +17,20 @@ export function MessageListRow({ conversationId, row }: Props): ReactElement {
 
   const isContinuation = row.type === 'bubble' && !row.isGroupStart;
   return (
-    <View className={isContinuation ? 'pt-0' : 'pt-2'}>
-      <View aria-current={row.isTarget} className="px-4 py-0.5">
-        {row.isTarget && <View className="absolute inset-0 bg-accent opacity-20" />}
-        {row.type === 'system' ? (
-          <SystemLine row={row} />
-        ) : (
-          <MessageItem conversationId={conversationId} row={row} />
-        )}
-      </View>
+    <View
+      aria-current={row.isTarget}
+      className={`px-4 pb-0.5 ${isContinuation ? 'pt-0.5' : 'pt-2.5'}`}
+    >
+      {row.isTarget && (
+        <View
+          className={`absolute inset-x-0 bottom-0 bg-accent opacity-20 ${isContinuation ? 'top-0' : 'top-2'}`}
+        />
+      )}
+      {row.type === 'system' ? (
+        <SystemLine row={row} />
+      ) : (
+        <MessageItem conversationId={conversationId} row={row} />
+      )}
     </View>
   );
 }

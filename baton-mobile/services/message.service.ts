@@ -5,7 +5,7 @@ import type { Session } from '../types/session';
 import type { Observer, Unsubscribe } from '../types/subscription';
 import { getConversationCollection } from './conversation-collection';
 
-export const MESSAGE_PAGE_SIZE = 50;
+const LATEST_PAGE_SIZE = 50;
 
 function createMessageQuery(
   session: Session,
@@ -23,7 +23,7 @@ export function listenToLatestMessages(
 ): Unsubscribe {
   const latestQuery = createMessageQuery(session, conversationId, [
     orderBy('seq', 'desc'),
-    limit(MESSAGE_PAGE_SIZE),
+    limit(LATEST_PAGE_SIZE),
   ]);
   return listenToQuery(latestQuery, messageSchema, {
     onValue: (messages) => onValue([...messages].reverse()),

@@ -6,7 +6,6 @@ import {
   fetchMessage,
   fetchMessageRange,
   listenToLatestMessages,
-  MESSAGE_PAGE_SIZE,
 } from '../services/message.service';
 import { deleteStoreKey } from '../store/keyed-store';
 import { isCurrentSession } from '../store/session.store';
@@ -25,6 +24,9 @@ import {
   replaceRange,
 } from '../utils/thread';
 import { loadLastReadAt } from './read-marker.sync';
+
+/** The Firestore SDK processes a page in one task, at over half a millisecond per message. */
+const SCROLL_PAGE_SIZE = 25;
 
 /** A gap of at most this many messages is fetched at once. A larger one is paged in by scrolling. */
 const MAX_BACKFILL_COUNT = 200;
@@ -96,7 +98,7 @@ export async function loadPage(
   session: Session,
   conversationId: string,
   direction: PageDirection,
-  messageCount: number = MESSAGE_PAGE_SIZE,
+  messageCount: number = SCROLL_PAGE_SIZE,
 ): Promise<void> {
   const thread = getThread(conversationId);
   if (!thread || thread.pageStatus[direction] === 'loading') return;

@@ -9,6 +9,8 @@ module.exports = {
   content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // By default, Tailwind declares about 50 variables on every element of the web build.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...Object.fromEntries(roleColors), scrim: SCRIM_COLOR, transparent: 'transparent' },
     // Each bundled weight is a separate family, so `font-bold` sets fontFamily, not fontWeight.

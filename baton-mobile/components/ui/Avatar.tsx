@@ -30,26 +30,30 @@ interface Props {
 export function Avatar({ name, imageUrl, size = 40, presence }: Props): ReactElement {
   const { surface } = useThemeColors();
   const tint = getTintColors(getNameColor(name), surface);
+  const borderRadius = size * RADIUS_RATIO;
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * FONT_SIZE_RATIO));
   const presenceSize = Math.round(size * PRESENCE_SIZE_RATIO) + 2 * PRESENCE_RING_WIDTH;
 
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <View
-        className="flex-1 items-center justify-center overflow-hidden"
-        style={{ borderRadius: size * RADIUS_RATIO, backgroundColor: tint.background }}
+    <View
+      aria-hidden
+      className="items-center justify-center"
+      style={{ width: size, height: size, borderRadius, backgroundColor: tint.background }}
+    >
+      <Text
+        allowFontScaling={false}
+        className="font-semibold"
+        style={{ color: tint.text, fontSize }}
       >
-        <Text
-          allowFontScaling={false}
-          className="font-semibold"
-          style={{ color: tint.text, fontSize }}
-        >
-          {getInitials(name)}
-        </Text>
-        {imageUrl ? (
-          <Image source={{ uri: imageUrl }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-        ) : null}
-      </View>
+        {getInitials(name)}
+      </Text>
+      {imageUrl ? (
+        <Image
+          source={{ uri: imageUrl }}
+          accessibilityLabel=""
+          style={[StyleSheet.absoluteFill, { borderRadius }]}
+        />
+      ) : null}
       {presence && (
         <View
           className={`absolute -bottom-0.5 -right-0.5 rounded-full border-surface ${presence === 'online' ? 'bg-online' : 'bg-away'}`}

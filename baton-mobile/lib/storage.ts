@@ -10,7 +10,7 @@ const CACHE_NAMESPACE = 'cache-v1';
 const DURABLE_NAMESPACE = 'durable-v1';
 
 /** A `Session`, or a `uid` alone for entries that belong to no workspace. */
-type StorageScope = Pick<Session, 'uid'> & Partial<Session>;
+export type StorageScope = Pick<Session, 'uid'> & Partial<Session>;
 
 let ownerUid: string | null = null;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readDurableEntry, writeDurableEntry } from '../lib/storage';
+import { readDurableEntry, writeDurableEntry, type StorageScope } from '../lib/storage';
 import { useDraftStore } from '../store/draft.store';
 import { isCurrentSession } from '../store/session.store';
 import { draftSchema } from '../types/draft';
@@ -8,6 +8,11 @@ import type { Unsubscribe } from '../types/subscription';
 
 const STORAGE_ENTRY_NAME = 'drafts';
 const storedDraftsSchema = z.record(z.string(), draftSchema);
+
+export async function hasStoredDraftText(scope: StorageScope): Promise<boolean> {
+  const drafts = await readDurableEntry(scope, STORAGE_ENTRY_NAME, storedDraftsSchema);
+  return Object.values(drafts ?? {}).some(({ reply, note }) => `${reply}${note}`.trim() !== '');
+}
 
 async function restoreDrafts(session: Session): Promise<void> {
   const storedDrafts = await readDurableEntry(session, STORAGE_ENTRY_NAME, storedDraftsSchema);

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { createClientId } from '../lib/client-id';
 import { SessionEndedError } from '../lib/errors';
 import { getServerTime } from '../lib/server-clock';
-import { readDurableEntry, writeDurableEntry } from '../lib/storage';
+import { readDurableEntry, writeDurableEntry, type StorageScope } from '../lib/storage';
 import { showErrorToast, showToast } from '../lib/toast';
 import { useConversationStore } from '../store/conversation.store';
 import { addDraftParagraph } from '../store/draft.store';
@@ -67,6 +67,11 @@ function createOutbox(session: Session, conversationId: string): OutboxMachine {
     onWithdraw: returnToComposer,
     onActionRequired: () => notifyIfClosed(conversationId),
   });
+}
+
+export async function hasStoredOutboxEntries(scope: StorageScope): Promise<boolean> {
+  const messages = await readDurableEntry(scope, STORAGE_ENTRY_NAME, storedOutboxSchema);
+  return messages !== null && messages.length > 0;
 }
 
 async function restoreOutboxes(session: Session): Promise<void> {

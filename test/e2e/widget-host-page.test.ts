@@ -37,6 +37,7 @@ test('looks the same under hostile host CSS', async ({ widget }) => {
 test('follows the browser’s default font size', async ({ widget }) => {
   const session = await widget.page.context().newCDPSession(widget.page);
   await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await widget.page.reload();
 
   await widget.open();
 

@@ -9,7 +9,7 @@
   content: none !important;
 }
 
-/* The host page controls rem. Font sizes use em and keywords, which follow the browser's setting. */
+/* The host page controls rem. Font sizes are in em, so they follow the browser's default size. */
 .root {
   --page: #f5f5f7;
   --surface: #fff;
@@ -25,6 +25,7 @@
   --ai-tint: #eef2ff;
   --error: #d70015;
   --error-tint: #fef2f2;
+  --small-text: calc(13em / 15);
 
   inset: auto 20px max(20px, env(safe-area-inset-bottom)) auto;
   overflow: visible;

@@ -9,7 +9,6 @@ button[aria-disabled='true'] {
   border: 1px solid var(--hairline);
   background: var(--surface);
   color: var(--accent);
-  font-size: small;
 }
 
 @media (hover) {
@@ -26,7 +25,14 @@ button[aria-disabled='true'] {
 
 .error {
   color: var(--error);
-  font-size: small;
+}
+
+.chip,
+.error,
+.header p,
+.contact p,
+label {
+  font-size: var(--small-text);
 }
 
 .panel {
@@ -78,7 +84,6 @@ button[aria-disabled='true'] {
   border-bottom: 1px solid var(--hairline);
   background: var(--surface);
   color: var(--secondary);
-  font-size: small;
 }
 
 .logo {
@@ -90,7 +95,7 @@ button[aria-disabled='true'] {
 h2 {
   overflow: hidden;
   color: var(--text);
-  font-size: medium;
+  font-size: calc(16em / 15);
   font-weight: 600;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -115,7 +120,6 @@ h2 {
   border-radius: 24px 24px 0 0;
   background: var(--surface);
   color: var(--secondary);
-  font-size: small;
 }
 
 .contact .actions {
@@ -137,7 +141,11 @@ textarea,
   border-radius: 12px;
   background: var(--field);
   color: var(--text);
-  font-size: medium;
+  font-size: calc(16em / 15);
+}
+
+label input {
+  font-size: calc(16em / 13);
 }
 
 :is(input, textarea, .thread):focus-visible {
@@ -152,7 +160,6 @@ textarea,
 ::placeholder {
   overflow: hidden;
   color: var(--secondary);
-  text-overflow: ellipsis;
   white-space: nowrap;
 }
 

@@ -64,7 +64,7 @@
 h3 {
   margin-bottom: 8px;
   color: var(--text);
-  font-size: x-large;
+  font-size: 1.6em;
   font-weight: 700;
   line-height: 1.25;
   letter-spacing: -0.5px;
@@ -84,7 +84,7 @@ h3 {
   gap: 6px;
   margin: 12px 0 6px;
   color: var(--accent);
-  font-size: small;
+  font-size: var(--small-text);
   font-weight: 600;
 }
 
@@ -155,8 +155,11 @@ small {
   justify-content: end;
   gap: 0 12px;
   color: var(--secondary);
-  font-size: small;
   text-align: end;
+}
+
+.failure > * {
+  font-size: var(--small-text);
 }
 
 .typing {
@@ -195,7 +198,7 @@ small {
   border-radius: 16px;
   background: var(--accent-tint);
   color: var(--accent);
-  font-size: 0.934em;
+  font-size: calc(14em / 15);
 }
 
 .jump {

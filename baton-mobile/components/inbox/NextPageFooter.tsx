@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { InboxListState } from '../../store/inbox.store';
 import { Button } from '../ui/Button';
 import { Spinner } from '../ui/Spinner';
-import { Text } from '../ui/Text';
+import { BarTextScope, Text } from '../ui/Text';
 
 interface Props {
   status: InboxListState['nextPageStatus'];
@@ -15,21 +15,23 @@ export function NextPageFooter({ status, onLoad }: Props): ReactElement | null {
   if (status === 'none') return null;
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-center gap-2 px-4">
-      {status === 'failed' && (
-        <Text variant="preview" color="secondary">
-          {t('inbox.nextPageError')}
-        </Text>
-      )}
-      {status === 'loading' ? (
-        <Spinner />
-      ) : (
-        <Button
-          variant="text"
-          size="compact"
-          label={status === 'failed' ? t('common.retry') : t('inbox.loadMore')}
-          onPress={onLoad}
-        />
-      )}
+      <BarTextScope>
+        {status === 'failed' && (
+          <Text variant="preview" color="secondary">
+            {t('inbox.nextPageError')}
+          </Text>
+        )}
+        {status === 'loading' ? (
+          <Spinner />
+        ) : (
+          <Button
+            variant="text"
+            size="compact"
+            label={status === 'failed' ? t('common.retry') : t('inbox.loadMore')}
+            onPress={onLoad}
+          />
+        )}
+      </BarTextScope>
     </View>
   );
 }

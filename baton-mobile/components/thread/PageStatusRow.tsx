@@ -5,7 +5,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import type { PageStatus } from '../../types/thread';
 import { Button } from '../ui/Button';
 import { Spinner } from '../ui/Spinner';
-import { Text } from '../ui/Text';
+import { BarTextScope, Text } from '../ui/Text';
 
 interface Props {
   status: PageStatus;
@@ -18,15 +18,17 @@ export function PageStatusRow({ status, onRetry }: Props): ReactElement {
 
   return (
     <View className="min-h-11 flex-row items-center justify-center px-4">
-      {status === 'loading' && <Spinner />}
-      {status === 'failed' && (
-        <Text variant="caption" color="secondary" className="shrink text-center">
-          {t(isOffline ? 'thread.pageOffline' : 'thread.pageFailed')}
-        </Text>
-      )}
-      {status === 'failed' && !isOffline && (
-        <Button variant="text" size="compact" label={t('common.retry')} onPress={onRetry} />
-      )}
+      <BarTextScope>
+        {status === 'loading' && <Spinner />}
+        {status === 'failed' && (
+          <Text variant="caption" color="secondary" className="shrink text-center">
+            {t(isOffline ? 'thread.pageOffline' : 'thread.pageFailed')}
+          </Text>
+        )}
+        {status === 'failed' && !isOffline && (
+          <Button variant="text" size="compact" label={t('common.retry')} onPress={onRetry} />
+        )}
+      </BarTextScope>
     </View>
   );
 }

@@ -135,9 +135,10 @@ button:active {
   min-width: 24px;
   padding: 0 4px;
   border: 2px solid #fff;
-  border-radius: 1em;
+  border-radius: 12px;
   background: #d70015;
-  font-size: 0.8em;
+  font-size: 12px;
+  line-height: 20px;
 }
 
 @media (prefers-reduced-motion) {

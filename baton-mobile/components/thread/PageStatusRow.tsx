@@ -12,12 +12,12 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Has the same height in every status, so that loading a page does not move the messages. */
+/** Has a fixed height. A change would move the messages and make the list repeat a failed request. */
 export function PageStatusRow({ status, onRetry }: Props): ReactElement {
   const isOffline = useIsOffline();
 
   return (
-    <View className="min-h-11 flex-row items-center justify-center px-4">
+    <View className="h-11 flex-row items-center justify-center px-4">
       <BarTextScope>
         {status === 'loading' && <Spinner />}
         {status === 'failed' && (

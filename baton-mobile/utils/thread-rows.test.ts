@@ -1,7 +1,6 @@
 import type { Message } from '@baton/core/models/message';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
-import { shallow } from 'zustand/vanilla/shallow';
 import {
   BASE_TIME,
   buildMessage,
@@ -9,7 +8,7 @@ import {
   buildOutgoingMessage,
 } from '../test/message-builders';
 import type { OutboxEntry } from '../types/outbox';
-import { buildThreadRows, type ThreadRow, type ThreadRowSource } from './thread-rows';
+import { areRowsEqual, buildThreadRows, type ThreadRow, type ThreadRowSource } from './thread-rows';
 
 const FROM_ANA = { sender_type: 'operator', sender_member_id: 'ana' } as const;
 const FROM_BEN = { sender_type: 'operator', sender_member_id: 'ben' } as const;
@@ -115,7 +114,7 @@ it('leaves the existing rows shallowly equal when a message arrives', () => {
   const messages = buildMessageRange(1, 5);
   const previousRows = buildRows(messages);
   const changedRows = buildRows([...messages, buildMessage(6)]).filter(
-    (row, index) => !shallow(row, previousRows[index]),
+    (row, index) => !previousRows[index] || !areRowsEqual(row, previousRows[index]),
   );
   expect(changedRows).toMatchObject([{ seq: 6 }]);
 });

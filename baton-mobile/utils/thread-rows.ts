@@ -54,7 +54,6 @@ export interface SystemRow {
 
 type ContentRow = BubbleRow | SystemRow;
 
-/** Rows are flat, so a shallow comparison tells whether one must render again. */
 export type ThreadRow =
   ContentRow | { type: 'day'; key: string; time: number } | { type: 'unread'; key: string };
 
@@ -86,6 +85,12 @@ export function buildThreadRows(source: ThreadRowSource): ThreadRow[] {
     previousTime = row.time;
   }
   return rows;
+}
+
+/** Rows are flat, and rows of one type have the same fields. */
+export function areRowsEqual(first: ThreadRow, second: ThreadRow): boolean {
+  const fieldNames = Object.keys(first) as (keyof ThreadRow)[];
+  return fieldNames.every((name) => first[name] === second[name]);
 }
 
 function isLaterDay(time: number, previousTime: number): boolean {

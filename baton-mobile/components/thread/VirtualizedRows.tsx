@@ -1,10 +1,9 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { CENTER_ALIGNMENT, type ThreadScroll } from '../../hooks/useThreadScroll';
-import type { ThreadRow } from '../../utils/thread-rows';
+import { areRowsEqual, type ThreadRow } from '../../utils/thread-rows';
 import { MessageListRow } from './MessageListRow';
 
 const ESTIMATED_ROW_HEIGHT = 64;
@@ -48,7 +47,7 @@ export function VirtualizedRows({
       renderItem={({ item }) => <MessageListRow conversationId={conversationId} row={item} />}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      itemsAreEqual={shallow}
+      itemsAreEqual={areRowsEqual}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
       drawDistance={drawDistance}

@@ -24,6 +24,22 @@ test('returns to the top of a visited tab without the network', async ({
   await expect(inbox.getRow('Guest 1')).toBeInViewport();
 });
 
+test('shows a chat that arrived while its scrolled tab was hidden', async ({
+  workspace,
+  openApp,
+}) => {
+  await writeConversations(workspace.id, 15);
+  const inbox = new InboxPage(await openApp(workspace.operator));
+  await inbox.scrollToRow('Guest 15');
+  await inbox.selectTab('Mine');
+  await workspace.createConversation({ name: 'Mara Olsen' });
+  await expect(inbox.getTab('New')).toHaveAccessibleName('New 16');
+
+  await inbox.selectTab('New');
+
+  await expect(inbox.getRow('Mara Olsen')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('pages without repeats or gaps when the oldest visitor writes', async ({
   workspace,
   openApp,

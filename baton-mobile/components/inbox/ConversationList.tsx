@@ -1,8 +1,7 @@
 import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
 import { LegendList } from '@legendapp/list/react-native';
-import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform } from 'react-native';
 import { AUTOSCROLL_THRESHOLD, LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useDisplayedOrder } from '../../hooks/useDisplayedOrder';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -17,62 +16,60 @@ import { ESTIMATED_ROW_HEIGHT } from './RowLayout';
 
 interface Props extends RowHandlers {
   filterName: InboxFilterName;
+  isSelected: boolean;
   isLayoutLocked: boolean;
 }
 
 export function ConversationList({
   filterName,
+  isSelected,
   isLayoutLocked,
   layoutLock,
   onLongPress,
 }: Props): ReactElement {
   const list = useInboxStore((state) => selectList(state, filterName));
-  const { ids, movedIds } = useDisplayedOrder(filterName, list.conversationIds, isLayoutLocked);
+  const { ids, movedIds } = useDisplayedOrder(list.conversationIds, isLayoutLocked);
   const { isRefreshing, refreshData } = useRefresh();
-  const listRef = useScrollReset(filterName);
+  // New chats arrive at the top, so a tab always opens there.
+  const listRef = useScrollReset(isSelected);
   const isOffline = useIsOffline();
   const handleLoadNextPage = (): void => loadNextPage(filterName);
 
   return (
-    <View role="region" aria-label={t('inbox.conversations')} className="flex-1">
-      <LegendList
-        ref={listRef}
-        data={ids}
-        dataKey={filterName}
-        keyExtractor={(id) => id}
-        renderItem={({ item }) => (
-          <ConversationRow
-            conversationId={item}
-            layoutLock={layoutLock}
-            onLongPress={onLongPress}
-          />
-        )}
-        recycleItems
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        maintainVisibleContentPosition={{
-          data: true,
-          autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
-          // Anchoring on a row that moved to the top would scroll the list there with it.
-          shouldRestorePosition: (id) => !movedIds.has(id),
-        }}
-        style={{ flex: 1 }}
-        contentContainerStyle={{ flexGrow: 1 }}
-        {...LIST_KEYBOARD_PROPS}
-        refreshing={isRefreshing}
-        onRefresh={refreshData}
-        {...layoutLock.scrollHandlers}
-        onEndReached={handleLoadNextPage}
-        onEndReachedThreshold={1}
-        ListEmptyComponent={
-          <ListPlaceholder filterName={filterName} status={list.status} onRetry={refreshData} />
-        }
-        ListFooterComponent={
-          <NextPageFooter
-            status={isOffline ? 'none' : list.nextPageStatus}
-            onLoad={handleLoadNextPage}
-          />
-        }
-      />
-    </View>
+    <LegendList
+      ref={listRef}
+      data={ids}
+      keyExtractor={(id) => id}
+      renderItem={({ item }) => (
+        <ConversationRow conversationId={item} layoutLock={layoutLock} onLongPress={onLongPress} />
+      )}
+      recycleItems
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      maintainVisibleContentPosition={{
+        data: true,
+        autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
+        // Anchoring on a row that moved to the top would scroll the list there with it.
+        shouldRestorePosition: (id) => !movedIds.has(id),
+      }}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ flexGrow: 1 }}
+      {...LIST_KEYBOARD_PROPS}
+      // iOS ignores a tap on the status bar if several lists accept it.
+      {...Platform.select({ ios: { scrollsToTop: isSelected } })}
+      refreshing={isRefreshing}
+      onRefresh={refreshData}
+      {...layoutLock.scrollHandlers}
+      onEndReached={handleLoadNextPage}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={
+        <ListPlaceholder filterName={filterName} status={list.status} onRetry={refreshData} />
+      }
+      ListFooterComponent={
+        <NextPageFooter
+          status={isOffline ? 'none' : list.nextPageStatus}
+          onLoad={handleLoadNextPage}
+        />
+      }
+    />
   );
 }

@@ -1,12 +1,22 @@
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { Fragment, useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useConnectionAnnouncement } from '../../hooks/useConnectionAnnouncement';
 import { useDeferredLink } from '../../hooks/useDeferredLink';
 import { useIsAdmin } from '../../hooks/useSession';
 import { useSessionStore } from '../../store/session.store';
 import { ResolveDialog } from '../conversation/ResolveDialog';
 import { PushBanner } from '../notifications/PushBanner';
+import { RetainedPane } from '../ui/RetainedPane';
+
+// A phone keeps the layout of a covered screen. The web stack does so only under a transparent one.
+const SCREEN_PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+function ScreenPane({ children }: PropsWithChildren): ReactElement {
+  const isFocused = useIsFocused();
+  return <RetainedPane isVisible={isFocused || Platform.OS !== 'web'}>{children}</RetainedPane>;
+}
 
 /** When a guard rejects the current route, the router falls back to the first permitted screen. */
 export function RootNavigator(): ReactElement {
@@ -21,9 +31,11 @@ export function RootNavigator(): ReactElement {
   return (
     <>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation: SCREEN_PRESENTATION }}
         // The key discards every screen's state at a workspace switch.
-        screenLayout={({ children }) => <Fragment key={session?.workspaceId}>{children}</Fragment>}
+        screenLayout={({ children }) => (
+          <ScreenPane key={session?.workspaceId}>{children}</ScreenPane>
+        )}
       >
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />

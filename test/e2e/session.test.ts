@@ -10,9 +10,10 @@ import { ThreadPage } from './pages/thread';
 
 const REMOVAL_TIMEOUT_MS = 3000;
 
-async function signOut(page: Page): Promise<void> {
+async function signOut(page: Page, { hasUnsentText = false } = {}): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
+  if (hasUnsentText) await page.getByRole('button', { name: 'Discard and sign out' }).click();
   await new SignInPage(page).submitButton.waitFor();
 }
 
@@ -97,7 +98,7 @@ test('the next user finds no draft of the previous one', async ({ openApp, works
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect.poll(() => readStorage(page)).toContain('An unsent reply');
 
-  await signOut(page);
+  await signOut(page, { hasUnsentText: true });
   await new SignInPage(page).signIn(workspace.admin);
   await inbox.openConversation('Mara Olsen');
 

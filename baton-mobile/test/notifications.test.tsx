@@ -26,8 +26,7 @@ it.each(['offline', 'reconnecting'] as const)(
   },
 );
 
-/** Opens a list of one notification, and returns its row. */
-async function renderNotificationRow(): ReturnType<typeof screen.findByRole> {
+function writeNotification(fields: Partial<Notification> = {}): void {
   const notification: Notification = {
     id: 'notification-1',
     member_id: MEMBER.id,
@@ -39,10 +38,15 @@ async function renderNotificationRow(): ReturnType<typeof screen.findByRole> {
     visitor_label: 'Visitor 4BEE',
     actor_id: null,
     preview: VISITOR_QUESTION,
+    ...fields,
   };
   const collectionPath = getMemberCollectionPath(MEMBER.workspace_id, MEMBER.id, 'notifications');
   writeDocument(`${collectionPath}/${notification.id}`, notification);
+}
 
+/** Opens a list of one notification, and returns its row. */
+async function renderNotificationRow(): ReturnType<typeof screen.findByRole> {
+  writeNotification();
   await openNotifications();
   await layOutLists();
 
@@ -62,4 +66,16 @@ it('shows the connection banner only after the finger has lifted', async () => {
   expect(screen.queryByText('Reconnecting…')).toBeNull();
   fireEvent(row, 'touchEnd');
   expect(await screen.findByText('Reconnecting…')).toBeOnTheScreen();
+});
+
+it('inserts a new row only after the finger has lifted', async () => {
+  const row = await renderNotificationRow();
+  fireEvent(row, 'touchStart');
+
+  writeNotification({ id: 'notification-2', type: 'new_message', preview: 'Any news?' });
+  await layOutLists();
+
+  expect(screen.queryByText('Any news?')).toBeNull();
+  fireEvent(row, 'touchEnd');
+  expect(await screen.findByText('Any news?')).toBeOnTheScreen();
 });

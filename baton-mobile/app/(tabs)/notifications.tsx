@@ -18,7 +18,7 @@ export default function NotificationsScreen(): ReactElement {
         </Header>
       }
     >
-      <NotificationList layoutLock={layoutLock} />
+      <NotificationList isLayoutLocked={isLayoutLocked} layoutLock={layoutLock} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AUTOSCROLL_THRESHOLD } from '../../constants/list';
+import { useDisplayedNotifications } from '../../hooks/useDisplayedNotifications';
 import { useIsLive } from '../../hooks/useIsLive';
 import type { LayoutLockControls } from '../../hooks/useLayoutLock';
 import { useSession } from '../../hooks/useSession';
@@ -17,13 +18,14 @@ import { NotificationRow } from './NotificationRow';
 const ESTIMATED_ROW_HEIGHT = 90;
 
 interface Props {
+  isLayoutLocked: boolean;
   layoutLock: LayoutLockControls;
 }
 
-export function NotificationList({ layoutLock }: Props): ReactElement {
+export function NotificationList({ isLayoutLocked, layoutLock }: Props): ReactElement {
   const session = useSession();
   const isLive = useIsLive();
-  const notifications = useNotificationStore((state) => state.notifications);
+  const { notifications, movedIds } = useDisplayedNotifications(isLayoutLocked);
   const status = useNotificationStore((state) => state.listStatus);
   const handleRetry = (): void => loadNotifications(session);
 
@@ -54,6 +56,8 @@ export function NotificationList({ layoutLock }: Props): ReactElement {
         maintainVisibleContentPosition={{
           data: true,
           autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
+          // A chat's row moves to the top at each new message, so it cannot be the scroll anchor.
+          shouldRestorePosition: ({ id }) => !movedIds.has(id),
         }}
         style={{ flex: 1 }}
         {...layoutLock.scrollHandlers}

@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Dialog } from '../components/ui/Dialog';
 
 function Dialogs({ openTitles }: { openTitles: string[] }): ReactElement {
@@ -32,4 +33,10 @@ it('presents the next dialog when the first one closes', () => {
   screen.rerender(<Dialogs openTitles={['Resolve anyway?']} />);
 
   expect(screen.getByRole('heading')).toHaveTextContent('Resolve anyway?');
+});
+
+it('flashes its scroll indicator when it is presented', () => {
+  fireEvent(screen.getByRole('heading'), 'show');
+
+  expect(ScrollView.prototype.flashScrollIndicators).toHaveBeenCalledTimes(1);
 });

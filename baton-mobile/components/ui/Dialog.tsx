@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useDialogQueue } from '../../hooks/useDialogQueue';
@@ -35,6 +35,7 @@ export function Dialog({
   onDismiss,
 }: Props): ReactElement | null {
   const isPresented = useDialogQueue(isOpen);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   function handleDismiss(): void {
     if (!isBusy) (onDismiss ?? onCancel)();
@@ -49,6 +50,8 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={handleDismiss}
+      // Shows that a long message scrolls. iOS ignores `persistentScrollbar`.
+      onShow={() => scrollViewRef.current?.flashScrollIndicators()}
     >
       <ThemeScope>
         <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -61,6 +64,7 @@ export function Dialog({
               onAccessibilityEscape={handleDismiss}
             >
               <ScrollView
+                ref={scrollViewRef}
                 alwaysBounceVertical={false}
                 persistentScrollbar
                 className="grow-0"

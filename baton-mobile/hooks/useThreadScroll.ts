@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useState, type RefObject } from 'react';
 import { clearThreadTarget, getThread, markThreadSeen } from '../store/thread.store';
 import { loadPage } from '../sync/message.sync';
-import type { Thread } from '../types/thread';
+import type { PageDirection, Thread } from '../types/thread';
 import { getLastSeq, hasNewerMessages } from '../utils/thread';
 import type { ThreadRow } from '../utils/thread-rows';
 import { useSession } from './useSession';
@@ -33,6 +33,7 @@ export interface ThreadScroll {
   isAtLatest: boolean;
   canFollowEnd: boolean;
   handleReady: () => void;
+  handleEdgeReached: (direction: PageDirection) => void;
   loadOlderPage: () => void;
   loadNewerPage: () => void;
 }
@@ -85,11 +86,22 @@ export function useThreadScroll({ conversationId, thread, rows, listRef }: Optio
       void listRef.current?.scrollToIndex({ index, ...CENTER_ALIGNMENT, animated: false });
   }
 
+  function loadOlderPage(): void {
+    void loadPage(session, conversationId, 'older');
+  }
+
   function loadNewerPage(): void {
     if (!isOldRange || thread.pageStatus.newer === 'loading') return;
     // Paging through the gap of a long outage releases the following that preceded the outage.
     if (position === 'latest') listRef.current?.cancelScroll();
     void loadPage(session, conversationId, 'newer');
+  }
+
+  function handleEdgeReached(direction: PageDirection): void {
+    // The list reports an edge again when its content resizes, which would retry in a loop.
+    if (thread.pageStatus[direction] === 'failed') return;
+    if (direction === 'older') loadOlderPage();
+    else loadNewerPage();
   }
 
   return {
@@ -98,7 +110,8 @@ export function useThreadScroll({ conversationId, thread, rows, listRef }: Optio
     isAtLatest,
     canFollowEnd: !isOldRange && position !== 'oldRangeEnd',
     handleReady,
-    loadOlderPage: () => void loadPage(session, conversationId, 'older'),
+    handleEdgeReached,
+    loadOlderPage,
     loadNewerPage,
   };
 }

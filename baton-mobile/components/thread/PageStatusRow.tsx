@@ -12,7 +12,7 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Has a fixed height. A change would move the messages and make the list repeat a failed request. */
+/** Has a fixed height, so that a change of status does not move the messages. */
 export function PageStatusRow({ status, onRetry }: Props): ReactElement {
   const isOffline = useIsOffline();
 

@@ -63,8 +63,8 @@ export function VirtualizedRows({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onReady={scroll.handleReady}
-      onStartReached={scroll.loadOlderPage}
-      onEndReached={scroll.loadNewerPage}
+      onStartReached={() => scroll.handleEdgeReached('older')}
+      onEndReached={() => scroll.handleEdgeReached('newer')}
     />
   );
 }

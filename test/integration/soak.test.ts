@@ -51,6 +51,8 @@ describe('the soak’s checker', () => {
     ['is lost', 0, { body: 'Altered' }],
     ['is duplicated', -3, { body: 'Where is my order?' }],
     ['is visible to the visitor', -3, { body: NOTE_MARKER, visible_to: 'visitor-uid' }],
+    ['is hidden from its visitor', -1, { visible_to: 'another-uid' }],
+    ['was prompted with a note', -1, { body: '{"hasSeenNote":true}' }],
     ['follows a takeover', -2, { event: null }],
     ['is from an earlier epoch', -1, { body: '{"startTime":0}' }],
     ['has a gap in seq', -1, { seq: 99 }],
@@ -59,5 +61,12 @@ describe('the soak’s checker', () => {
     const record = createRecord();
     Object.assign(record.messages.at(messageIndex)!, corruption);
     expect(findViolations(record)).toEqual([expect.stringContaining(expected)]);
+  });
+
+  it('reports a message that is stored before one acknowledged earlier', () => {
+    const record = createRecord();
+    const { id, body } = record.messages.at(-1)!;
+    record.acknowledgedMessages.unshift({ ...record.acknowledgedMessages[0]!, id, body });
+    expect(findViolations(record)).toEqual([expect.stringContaining('is out of order')]);
   });
 });

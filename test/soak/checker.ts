@@ -39,7 +39,7 @@ export function findViolations(record: SoakRecord): string[] {
     return [
       ...checkSequence(conversation, messages),
       ...checkAiReplies(messages),
-      ...checkVisibility(messages),
+      ...checkVisibility(conversation, messages),
       ...checkAttention(conversation, messages),
     ];
   });
@@ -88,11 +88,12 @@ function* checkAiReplies(messages: Message[]): Generator<string> {
   }
 }
 
-function* checkVisibility(messages: Message[]): Generator<string> {
-  for (const { id, visible_to, sender_type, body } of messages) {
-    const isInternal = sender_type === 'system' || body.includes(NOTE_MARKER);
+function* checkVisibility({ visitor_uid }: Conversation, messages: Message[]): Generator<string> {
+  for (const { id, visible_to, sender_type, kind, body } of messages) {
+    const isInternal = sender_type === 'system' || kind === 'note' || body.includes(NOTE_MARKER);
     if (isInternal && visible_to !== null)
       yield `Internal message ${id} is visible to the visitor.`;
+    if (!isInternal && visible_to !== visitor_uid) yield `Reply ${id} is hidden from its visitor.`;
   }
 }
 

@@ -75,7 +75,8 @@ export function SearchResults({ query }: Props): ReactElement {
             style={{ flex: 1 }}
             {...LIST_KEYBOARD_PROPS}
             {...layoutLock.scrollHandlers}
-            onEndReached={search.loadNextPage}
+            // The list reports its end again when its content resizes, which would retry in a loop.
+            onEndReached={search.nextPageStatus === 'failed' ? undefined : search.loadNextPage}
             ListFooterComponent={
               <NextPageFooter status={search.nextPageStatus} onLoad={search.loadNextPage} />
             }

@@ -3,14 +3,28 @@ const { FONT_FAMILIES, SCRIM_COLOR, THEME_COLORS } = require('./constants/theme'
 
 const roleColors = Object.keys(THEME_COLORS.light).map((role) => [role, `var(--${role})`]);
 
+// Even unused, these declare about 50 variables on every element, which slows the web build.
+const DISABLED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   // Absolute paths, because Tailwind resolves relative ones against the working directory.
   content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // By default, Tailwind declares about 50 variables on every element of the web build.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(DISABLED_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: { ...Object.fromEntries(roleColors), scrim: SCRIM_COLOR, transparent: 'transparent' },
     // Each bundled weight is a separate family, so `font-bold` sets fontFamily, not fontWeight.

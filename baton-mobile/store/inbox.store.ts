@@ -1,5 +1,6 @@
 import type { InboxFilterName, InboxTab } from '@baton/core/conversation/inbox-filters';
 import { create } from 'zustand';
+import { getBlockIndex } from '../utils/inbox-rows';
 
 export interface InboxListState {
   conversationIds: string[];
@@ -13,6 +14,8 @@ interface InboxState {
   /** While true, the needs-human list replaces the tab's list. */
   isNeedsHumanSelected: boolean;
   lists: Partial<Record<InboxFilterName, InboxListState>>;
+  /** For each scrolled list, the index of the row block at the top of its viewport. */
+  topBlockIndexes: Partial<Record<InboxFilterName, number>>;
 }
 
 const INITIAL_LIST_STATE: InboxListState = {
@@ -25,6 +28,7 @@ export const useInboxStore = create<InboxState>(() => ({
   tab: 'new',
   isNeedsHumanSelected: false,
   lists: {},
+  topBlockIndexes: {},
 }));
 
 export function selectFilterName(state: InboxState): InboxFilterName {
@@ -41,6 +45,13 @@ export function setInboxTab(tab: InboxTab): void {
 
 export function toggleNeedsHuman(): void {
   useInboxStore.setState((state) => ({ isNeedsHumanSelected: !state.isNeedsHumanSelected }));
+}
+
+export function recordTopRow(name: InboxFilterName, rowIndex: number): void {
+  const { topBlockIndexes } = useInboxStore.getState();
+  const blockIndex = getBlockIndex(rowIndex);
+  if (blockIndex === (topBlockIndexes[name] ?? 0)) return;
+  useInboxStore.setState({ topBlockIndexes: { ...topBlockIndexes, [name]: blockIndex } });
 }
 
 export function updateList(name: InboxFilterName, fields: Partial<InboxListState>): void {

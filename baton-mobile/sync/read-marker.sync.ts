@@ -12,6 +12,7 @@ import { isCurrentSession, useSessionStore } from '../store/session.store';
 import type { Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
 import { BatchedSubscriptions } from '../utils/batched-subscriptions';
+import { getNearbyIds } from '../utils/inbox-rows';
 
 type ReadTimes = Record<string, number | null>;
 
@@ -63,7 +64,10 @@ function listenToBatch(session: Session, conversationIds: string[]): Unsubscribe
   });
 }
 
-/** Listens to the marker of every loaded row in the lists that the member has visited. */
+/**
+ * Listens to the markers of the rows near the viewport of each visited list. Listening to every
+ * loaded row would slow each snapshot, because the SDK then revisits all listened documents.
+ */
 export function startReadMarkerSync(session: Session): Unsubscribe {
   const visitedNames = new Set<InboxFilterName>();
   const subscriptions = new BatchedSubscriptions(MAX_MARKERS_PER_LISTENER, (conversationIds) =>
@@ -71,10 +75,13 @@ export function startReadMarkerSync(session: Session): Unsubscribe {
   );
   const unsubscribeFromInbox = useInboxStore.subscribe((state) => {
     visitedNames.add(selectFilterName(state));
-    const syncedLists = [...visitedNames]
-      .map((name) => selectList(state, name))
-      .filter((list) => list.status === 'synced');
-    subscriptions.setKeys(syncedLists.flatMap((list) => list.conversationIds));
+    const nearbyIds = [...visitedNames].flatMap((name) => {
+      const { status, conversationIds } = selectList(state, name);
+      return status === 'synced'
+        ? getNearbyIds(conversationIds, state.topBlockIndexes[name] ?? 0)
+        : [];
+    });
+    subscriptions.setKeys(nearbyIds);
   });
 
   return () => {

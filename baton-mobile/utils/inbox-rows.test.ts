@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { appendLoadedIds, findMovedIds, formatCount } from './inbox-rows';
+import {
+  appendLoadedIds,
+  findMovedIds,
+  formatCount,
+  getBlockIndex,
+  getNearbyIds,
+} from './inbox-rows';
 
 describe('formatCount', () => {
   it('caps the count above 20', () => {
@@ -32,4 +38,15 @@ describe('findMovedIds', () => {
   it('finds the row that moved up and not the rows that it displaced', () => {
     expect(findMovedIds(['a', 'b', 'c', 'd'], ['new', 'c', 'a', 'b', 'd'])).toEqual(new Set(['c']));
   });
+});
+
+it.each([
+  [0, '0', '89'],
+  [500, '450', '569'],
+])('selects the ids near row %i, from %s to %s', (rowIndex, firstId, lastId) => {
+  const ids = Array.from({ length: 1000 }, (_, index) => String(index));
+
+  const nearbyIds = getNearbyIds(ids, getBlockIndex(rowIndex));
+
+  expect([nearbyIds[0], nearbyIds.at(-1)]).toEqual([firstId, lastId]);
 });

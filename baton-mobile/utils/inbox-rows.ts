@@ -1,3 +1,5 @@
+const ROWS_PER_BLOCK = 30;
+
 export function formatCount(count: number, maxCount: number): string {
   return count > maxCount ? `${maxCount}+` : `${count}`;
 }
@@ -24,4 +26,13 @@ export function findMovedIds(previousIds: string[], currentIds: string[]): Set<s
     else minPreviousIndex = previousIndex;
   }
   return movedIds;
+}
+
+export function getBlockIndex(rowIndex: number): number {
+  return Math.floor(rowIndex / ROWS_PER_BLOCK);
+}
+
+/** The ids in the block at `blockIndex`, the one before it and the two after it. */
+export function getNearbyIds(ids: string[], blockIndex: number): string[] {
+  return ids.slice(Math.max(0, blockIndex - 1) * ROWS_PER_BLOCK, (blockIndex + 3) * ROWS_PER_BLOCK);
 }

@@ -40,6 +40,15 @@ test('shows a chat that arrived while its scrolled tab was hidden', async ({
   await expect(inbox.getRow('Mara Olsen')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('marks unread chats far down the list', async ({ workspace, openApp }) => {
+  await writeConversations(workspace.id, 95);
+  const inbox = new InboxPage(await openApp(workspace.operator));
+
+  await inbox.scrollToRow('Guest 95');
+
+  await expect(inbox.getUnreadDot('Guest 95')).toBeVisible();
+});
+
 test('pages without repeats or gaps when the oldest visitor writes', async ({
   workspace,
   openApp,

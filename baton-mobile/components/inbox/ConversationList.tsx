@@ -1,13 +1,13 @@
 import type { InboxFilterName } from '@baton/core/conversation/inbox-filters';
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { AUTOSCROLL_THRESHOLD, LIST_KEYBOARD_PROPS } from '../../constants/list';
 import { useDisplayedOrder } from '../../hooks/useDisplayedOrder';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useScrollReset } from '../../hooks/useScrollReset';
-import { selectList, useInboxStore } from '../../store/inbox.store';
+import { recordTopRow, selectList, useInboxStore } from '../../store/inbox.store';
 import { loadNextPage } from '../../sync/inbox.sync';
 import { ConversationRow, type RowHandlers } from './ConversationRow';
 import { ListPlaceholder } from './ListPlaceholder';
@@ -28,7 +28,10 @@ export function ConversationList({
   onLongPress,
 }: Props): ReactElement {
   const list = useInboxStore((state) => selectList(state, filterName));
-  const { ids, movedIds } = useDisplayedOrder(list.conversationIds, isLayoutLocked);
+  // A hidden list reorders in a later task than the one on screen.
+  const deferredIds = useDeferredValue(list.conversationIds);
+  const currentIds = isSelected ? list.conversationIds : deferredIds;
+  const { ids, movedIds } = useDisplayedOrder(currentIds, isLayoutLocked);
   const { isRefreshing, refreshData } = useRefresh();
   // New chats arrive at the top, so a tab always opens there.
   const listRef = useScrollReset(isSelected);
@@ -59,6 +62,7 @@ export function ConversationList({
       refreshing={isRefreshing}
       onRefresh={refreshData}
       {...layoutLock.scrollHandlers}
+      onFirstVisibleItemChanged={({ index }) => recordTopRow(filterName, index)}
       onEndReached={handleLoadNextPage}
       onEndReachedThreshold={1}
       ListEmptyComponent={

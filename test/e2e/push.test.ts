@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { AI_PHRASES } from '../../dev/ai/phrases';
 import { test } from '../support/control-fixtures';
 import { expect } from '../support/fixtures';
@@ -8,15 +7,9 @@ import { createTestWorkspace } from '../support/workspace';
 import { ControlsPage } from './pages/controls';
 import { InboxPage } from './pages/inbox';
 import { NotificationsPage } from './pages/notifications';
-import { SignInPage } from './pages/sign-in';
+import { SettingsPage } from './pages/settings';
 import { ThreadPage } from './pages/thread';
 import { WidgetPage } from './pages/widget';
-
-async function signOut(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(new SignInPage(page).submitButton).toBeVisible();
-}
 
 test('an AI failure alerts online members and not away members', async ({
   workspace,
@@ -73,7 +66,8 @@ test('after signing out on one of two devices, only the other receives pushes', 
 }) => {
   const signedInDevice = await openRegisteredDevice(workspace.operator);
   const { page } = await openRegisteredDevice(workspace.operator);
-  await signOut(page);
+  const settings = await SettingsPage.open(page);
+  await settings.signOut();
 
   await workspace.createConversation({ name: 'Mara Olsen' });
 
@@ -89,7 +83,8 @@ test('an offline sign-out deletes the subscription once the device is online', a
   allowNetworkErrors();
   const { page } = await openRegisteredDevice(workspace.operator);
   await page.context().setOffline(true);
-  await signOut(page);
+  const settings = await SettingsPage.open(page);
+  await settings.signOut();
 
   await page.context().setOffline(false);
 

@@ -5,17 +5,11 @@ import { pauseCommand } from '../support/paused-command';
 import { auth } from '../support/store';
 import { createTestWorkspace } from '../support/workspace';
 import { InboxPage } from './pages/inbox';
+import { SettingsPage } from './pages/settings';
 import { SignInPage } from './pages/sign-in';
 import { ThreadPage } from './pages/thread';
 
 const REMOVAL_TIMEOUT_MS = 3000;
-
-async function signOut(page: Page, { hasUnsentText = false } = {}): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  if (hasUnsentText) await page.getByRole('button', { name: 'Discard and sign out' }).click();
-  await new SignInPage(page).submitButton.waitFor();
-}
 
 async function switchWorkspace(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -98,7 +92,8 @@ test('the next user finds no draft of the previous one', async ({ openApp, works
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect.poll(() => readStorage(page)).toContain('An unsent reply');
 
-  await signOut(page, { hasUnsentText: true });
+  const settings = await SettingsPage.open(page);
+  await settings.signOut({ hasUnsentText: true });
   await new SignInPage(page).signIn(workspace.admin);
   await inbox.openConversation('Mara Olsen');
 
@@ -114,7 +109,8 @@ test('a response that arrives after sign-out does not reach the next user', asyn
   await expect(new InboxPage(page).emptyState).toBeVisible();
   const join = await pauseCommand(page, 'join');
   await page.reload();
-  await signOut(page);
+  const settings = await SettingsPage.open(page);
+  await settings.signOut();
   await new SignInPage(page).signIn(await createTestAccount());
   await expect(page.getByText('No active workspace for this account')).toBeVisible();
 

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { SignInPage } from './sign-in';
 
 /** Settings and the two forms that it opens: Profile and Workspace Settings. */
 export class SettingsPage {
@@ -45,5 +46,11 @@ export class SettingsPage {
   async requestDeletion(): Promise<void> {
     await this.getButton('Request data deletion').click();
     await this.getButton('Request deletion').click();
+  }
+
+  async signOut({ hasUnsentText = false } = {}): Promise<void> {
+    await this.getButton('Sign out').click();
+    if (hasUnsentText) await this.getButton('Discard and sign out').click();
+    await new SignInPage(this.page).submitButton.waitFor();
   }
 }

@@ -22,6 +22,10 @@ export function listenToNetworkState(onChange: (hasNetwork: boolean) => void): U
   };
 }
 
+export function isInBackground(): boolean {
+  return AppState.currentState === 'background';
+}
+
 /** iOS's transient `inactive` state counts as foreground, because connections stay open in it. */
 export function listenToForegroundState(onChange: (isForeground: boolean) => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', (state) =>

@@ -2,6 +2,7 @@ import type { Presence } from '@baton/core/models/activity';
 import type { MessageKind } from '@baton/core/models/message';
 import { ignorePermissionDenied } from '../lib/firestore';
 import { getServerTime, subscribeToClockCorrections } from '../lib/server-clock';
+import { isInBackground } from '../services/device.service';
 import { listenToPresence, writePresence, writeReplyTyping } from '../services/presence.service';
 import { deleteStoreKey } from '../store/keyed-store';
 import { usePresenceStore } from '../store/presence.store';
@@ -9,13 +10,27 @@ import { isCurrentSession } from '../store/session.store';
 import { getSeenSeq } from '../store/thread.store';
 import type { Session } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
-import { waitForNextTask } from '../utils/deferral';
 import { createEmitter } from '../utils/emitter';
 import { getNextExpiryTime, summarizePresence } from '../utils/presence';
 import { combineUnsubscribes } from '../utils/subscriptions';
 import { startPresencePublisher } from './presence-publisher';
 
 const typingEvents = createEmitter<{ conversationId: string; kind: MessageKind | null }>();
+const pendingWrites: (() => void)[] = [];
+
+function flushWrites(): void {
+  pendingWrites.splice(0).forEach((write) => write());
+}
+
+/**
+ * Defers `write` to a later task, so that it does not delay the current frame. Android runs
+ * simultaneous timers in any order, and none while the app is in the background.
+ */
+function enqueueWrite(write: () => void): void {
+  pendingWrites.push(write);
+  if (isInBackground()) flushWrites();
+  else setTimeout(flushWrites);
+}
 
 /** Feeds one conversation's presence summary, and updates it whenever a record expires. */
 export function syncPresence(session: Session, conversationId: string): Unsubscribe {
@@ -49,10 +64,9 @@ export function syncPresence(session: Session, conversationId: string): Unsubscr
 export function publishPresence(session: Session, conversationId: string): Unsubscribe {
   // After the session has ended a write would be denied, and the records expire without one.
   function runWrite(write: () => Promise<void>): void {
-    waitForNextTask()
-      .then(() => (isCurrentSession(session) ? write() : undefined))
-      .catch(ignorePermissionDenied)
-      .catch(console.warn);
+    enqueueWrite(() => {
+      if (isCurrentSession(session)) write().catch(ignorePermissionDenied).catch(console.warn);
+    });
   }
 
   let seenSeq = 0;

@@ -56,7 +56,14 @@ export function MessageList({
       className="flex-1"
     >
       {!isFirstFrame && (
-        <View aria-hidden={isStatic} className={`flex-1 ${isStatic ? 'web:invisible' : ''}`}>
+        <View
+          aria-hidden={isStatic}
+          // Flattening this view once it is visible would reattach the native list.
+          collapsable={false}
+          className={`flex-1 ${isStatic ? 'web:invisible' : ''}`}
+          // Until it is ready, the list hides its rows but not its header and footer.
+          style={{ opacity: isStatic ? 0 : 1 }}
+        >
           <VirtualizedRows ref={listRef} scroll={scroll} header={header} {...content} />
         </View>
       )}

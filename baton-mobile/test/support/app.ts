@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp, getApps } from 'firebase/app';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type MeasureOnSuccessCallback } from 'react-native';
 import { setDependencies } from '../../lib/dependencies';
 import { createFirebaseClients } from '../../lib/firebase';
 import type { PushChannel } from '../../types/push';
@@ -9,6 +9,17 @@ import { PASSWORD } from './fake-server';
 import { MEMBER } from './fake-workspace';
 
 type ReactTestInstance = ReturnType<typeof screen.getByRole>;
+
+const SCREEN_WIDTH = 390;
+const LIST_HEIGHT = 600;
+const ROW_HEIGHT = 80;
+
+/** A native view reports its size synchronously. The preset's `measure` never reports one. */
+function mockMeasurement(prototype: object, height: number): void {
+  const measure = (onSuccess: MeasureOnSuccessCallback): void =>
+    onSuccess(0, 0, SCREEN_WIDTH, height, 0, 0);
+  Object.assign(prototype, { measure });
+}
 
 /** Renders the app with new Firebase clients. Only AsyncStorage remains from an earlier launch. */
 export async function launchApp(pushChannel: PushChannel | null = null): Promise<void> {
@@ -23,6 +34,8 @@ export async function launchApp(pushChannel: PushChannel | null = null): Promise
     pushChannel,
     widgetScriptUrl: 'https://widget.example/widget.js',
   });
+  mockMeasurement(ScrollView.prototype, LIST_HEIGHT);
+  mockMeasurement(View.prototype, ROW_HEIGHT);
   renderRouter('./app');
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
@@ -63,18 +76,20 @@ export async function signOutFromSettings(): Promise<void> {
 }
 
 function fireLayout(element: ReactTestInstance, height: number): void {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+  fireEvent(element, 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: SCREEN_WIDTH, height } },
+  });
 }
 
 /** The test renderer computes no layout, and a list is inert until it and its rows have a size. */
 export async function layOutLists(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(0));
   for (const list of screen.UNSAFE_getAllByType(ScrollView)) {
-    fireLayout(list, 600);
+    fireLayout(list, LIST_HEIGHT);
     const rows = within(list)
       .UNSAFE_queryAllByType(View)
       .filter((view) => view.props.onLayout);
-    rows.forEach((row) => fireLayout(row, 80));
+    rows.forEach((row) => fireLayout(row, ROW_HEIGHT));
   }
   await act(() => jest.advanceTimersByTimeAsync(100));
 }

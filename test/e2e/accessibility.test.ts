@@ -83,6 +83,15 @@ test('a sheet holds the keyboard focus only while it is open', async ({
   await expect(controls.actionBar.getByRole('button', { name: 'Status' })).toBeFocused();
 });
 
+test('a hidden bottom tab takes no keyboard focus', async ({ openApp, workspace }) => {
+  const { page, searchField } = new InboxPage(await openApp(workspace.operator));
+  await SettingsPage.open(page);
+
+  await searchField.focus();
+
+  await expect(searchField).not.toBeFocused();
+});
+
 test('a switch has a full-height touch target', async ({ openApp, workspace }) => {
   const settings = new SettingsPage(await openApp(workspace.operator, { path: '/settings' }));
 

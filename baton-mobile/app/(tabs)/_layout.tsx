@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenPane } from '../../components/layout/ScreenPane';
 import { Icon } from '../../components/ui/Icon';
 import { MAX_ALERT_COUNT } from '../../constants/inbox';
 import { FONT_FAMILIES, MAX_BAR_FONT_SCALE } from '../../constants/theme';
@@ -37,6 +38,7 @@ export default function TabsLayout(): ReactElement {
 
   return (
     <Tabs
+      screenLayout={({ children }) => <ScreenPane>{children}</ScreenPane>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

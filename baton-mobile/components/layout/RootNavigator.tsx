@@ -1,6 +1,6 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useConnectionAnnouncement } from '../../hooks/useConnectionAnnouncement';
 import { useDeferredLink } from '../../hooks/useDeferredLink';
@@ -8,15 +8,10 @@ import { useIsAdmin } from '../../hooks/useSession';
 import { useSessionStore } from '../../store/session.store';
 import { ResolveDialog } from '../conversation/ResolveDialog';
 import { PushBanner } from '../notifications/PushBanner';
-import { RetainedPane } from '../ui/RetainedPane';
+import { ScreenPane } from './ScreenPane';
 
 // A phone keeps the layout of a covered screen. The web stack does so only under a transparent one.
 const SCREEN_PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
-
-function ScreenPane({ children }: PropsWithChildren): ReactElement {
-  const isFocused = useIsFocused();
-  return <RetainedPane isVisible={isFocused || Platform.OS !== 'web'}>{children}</RetainedPane>;
-}
 
 /** When a guard rejects the current route, the router falls back to the first permitted screen. */
 export function RootNavigator(): ReactElement {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { ReleaseDeviceRequest } from '@baton/core/commands/device';
 import type { TeamCommand, TeamCommandName, TeamResponse } from '@baton/core/commands/team';
 import type {
   VisitorCommand,
@@ -46,10 +47,14 @@ export function createVisitorCommandRunner(
     sendCommand(caller, 'visitor', { command, widget_key: widgetKey, ...fields });
 }
 
+export function sendDeviceRelease(caller: Caller, request: ReleaseDeviceRequest): Promise<unknown> {
+  return sendCommand(caller, 'releaseDevice', request);
+}
+
 /** Uses the callable protocol directly, because `httpsCallable` cannot set request headers. */
 async function sendCommand<Result>(
   { stack, user, headers }: Caller,
-  functionName: 'team' | 'visitor',
+  functionName: 'team' | 'visitor' | 'releaseDevice',
   command: object,
 ): Promise<Result> {
   const response = await fetch(getFunctionUrl(stack, functionName), {

@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ConversationCommandName } from '@baton/core/commands/team';
 import type { Conversation } from '@baton/core/models/conversation';
 import type { Workspace } from '@baton/core/models/workspace';
 import type { User } from 'firebase/auth';
 import { createTeamCommandRunner, createVisitorCommandRunner } from '../../dev/client/commands';
 import type { AcknowledgedMessage } from './checker';
+import { listContendedConversationIds, type PendingRound } from './contention';
 import type { FaultInjector } from './faults';
 import { NOTE_MARKER } from './faulty-ai';
 import { SeededRandom } from './random';
 import type { WorkerPool } from './worker-pool';
 
-/** Operators choose among this many recently active conversations, so that they collide. */
-const CONTENDED_CONVERSATION_COUNT = 8;
+const IDLE_DELAY_MS = 100;
 const COMMANDS_PER_OPERATOR_ROUND = 4;
 /** Restores AI mode while an answer from the previous epoch may still be in progress. */
 const INTERRUPTION_ROUND: DrawnCommand[] = [
@@ -29,6 +30,7 @@ export interface SoakEnvironment {
   tagIds: string[];
   /** In order of acknowledgement. */
   acknowledgedMessages: AcknowledgedMessage[];
+  pendingRounds: Set<PendingRound>;
 }
 
 /** Sends a few commands, one after another. */
@@ -73,19 +75,18 @@ export function createOperatorClient(
   user: User,
   operatorName: string,
 ): RoundRunner {
-  const { seed, pool, faults, workspace, acknowledgedMessages } = environment;
+  const { seed, pool, faults, workspace, acknowledgedMessages, pendingRounds } = environment;
   const random = new SeededRandom(`${seed}:${operatorName}`);
   let roundCount = 0;
 
   return async () => {
     // One operator's rounds can overlap, so messages are ordered only within a round.
     const sender = `${operatorName}-${++roundCount}`;
-    const visitorMessages = acknowledgedMessages.filter((message) =>
-      message.sender.startsWith('visitor'),
-    );
-    const { conversationId } = random.drawItem(
-      visitorMessages.slice(-CONTENDED_CONVERSATION_COUNT),
-    );
+    const conversationIds = listContendedConversationIds(environment, Date.now());
+    if (conversationIds.length === 0) return sleep(IDLE_DELAY_MS);
+    const conversationId = random.drawItem(conversationIds);
+    const round = { conversationId, startTime: Date.now() };
+    pendingRounds.add(round);
     let lastSeenConversation: Conversation | undefined;
     for (const [index, [command, fields]] of drawRound(environment, random).entries()) {
       const client_id = `${sender}-${index}`;
@@ -106,6 +107,7 @@ export function createOperatorClient(
       if (response && fields.body)
         acknowledgedMessages.push({ sender, id: client_id, body: fields.body, conversationId });
     }
+    pendingRounds.delete(round);
   };
 }
 

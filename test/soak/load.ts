@@ -12,12 +12,11 @@ import {
   type RoundRunner,
   type SoakEnvironment,
 } from './clients';
+import { OPERATOR_ROUND_TIMEOUT_MS } from './contention';
 
 const WORKER_KILL_INTERVAL_MS = 3000;
 /** How many visitors send at the same moment. All operators do. */
 const VISITOR_CONCURRENCY = 5;
-/** A killed worker's transaction locks its conversation for a minute. Operators move on meanwhile. */
-const OPERATOR_ROUND_TIMEOUT_MS = 3000;
 
 export interface LoadOptions {
   visitorCount: number;

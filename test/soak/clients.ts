@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { ConversationCommandName } from '@baton/core/commands/team';
 import type { Conversation } from '@baton/core/models/conversation';
 import type { Workspace } from '@baton/core/models/workspace';
 import type { User } from 'firebase/auth';
 import { createTeamCommandRunner, createVisitorCommandRunner } from '../../dev/client/commands';
 import type { AcknowledgedMessage } from './checker';
-import { listContendedConversationIds, type PendingRound } from './contention';
 import type { FaultInjector } from './faults';
 import { NOTE_MARKER } from './faulty-ai';
 import { SeededRandom } from './random';
 import type { WorkerPool } from './worker-pool';
 
-const IDLE_DELAY_MS = 100;
+/** Operators choose among this many recently active conversations, so that they collide. */
+const CONTENDED_CONVERSATION_COUNT = 8;
 const COMMANDS_PER_OPERATOR_ROUND = 4;
 /** Restores AI mode while an answer from the previous epoch may still be in progress. */
 const INTERRUPTION_ROUND: DrawnCommand[] = [
@@ -20,6 +19,8 @@ const INTERRUPTION_ROUND: DrawnCommand[] = [
   ['returnToAi', {}],
 ];
 const INTERRUPTION_PROBABILITY = 0.4;
+/** A killed worker's transaction locks its conversation for a minute, so an operator moves on. */
+const MAX_OPERATOR_FAILURES = 2;
 
 export interface SoakEnvironment {
   seed: string;
@@ -30,7 +31,6 @@ export interface SoakEnvironment {
   tagIds: string[];
   /** In order of acknowledgement. */
   acknowledgedMessages: AcknowledgedMessage[];
-  pendingRounds: Set<PendingRound>;
 }
 
 /** Sends a few commands, one after another. */
@@ -73,23 +73,24 @@ export function createVisitorClient(
 export function createOperatorClient(
   environment: SoakEnvironment,
   user: User,
-  operatorName: string,
+  sender: string,
 ): RoundRunner {
-  const { seed, pool, faults, workspace, acknowledgedMessages, pendingRounds } = environment;
-  const random = new SeededRandom(`${seed}:${operatorName}`);
-  let roundCount = 0;
+  const { seed, pool, faults, workspace, acknowledgedMessages } = environment;
+  const random = new SeededRandom(`${seed}:${sender}`);
+  const createRunner = () =>
+    createTeamCommandRunner({ stack: pool.selectStack(), user }, workspace.id);
+  let commandCount = 0;
 
   return async () => {
-    // One operator's rounds can overlap, so messages are ordered only within a round.
-    const sender = `${operatorName}-${++roundCount}`;
-    const conversationIds = listContendedConversationIds(environment, Date.now());
-    if (conversationIds.length === 0) return sleep(IDLE_DELAY_MS);
-    const conversationId = random.drawItem(conversationIds);
-    const round = { conversationId, startTime: Date.now() };
-    pendingRounds.add(round);
+    const visitorMessages = acknowledgedMessages.filter((message) =>
+      message.sender.startsWith('visitor'),
+    );
+    const { conversationId } = random.drawItem(
+      visitorMessages.slice(-CONTENDED_CONVERSATION_COUNT),
+    );
     let lastSeenConversation: Conversation | undefined;
-    for (const [index, [command, fields]] of drawRound(environment, random).entries()) {
-      const client_id = `${sender}-${index}`;
+    for (const [command, fields] of drawRound(environment, random)) {
+      const client_id = `${sender}-${++commandCount}`;
       const request = {
         ...fields,
         client_id,
@@ -97,17 +98,19 @@ export function createOperatorClient(
         epoch: lastSeenConversation?.epoch,
         seen_seq: lastSeenConversation?.seq,
       };
-      const response = await faults.sendCommand(() =>
-        createTeamCommandRunner({ stack: pool.selectStack(), user }, workspace.id)(
-          command,
-          request,
-        ),
-      );
-      lastSeenConversation = response?.conversation;
-      if (response && fields.body)
-        acknowledgedMessages.push({ sender, id: client_id, body: fields.body, conversationId });
+      try {
+        const response = await faults.sendCommand(
+          () => createRunner()(command, request),
+          MAX_OPERATOR_FAILURES,
+        );
+        lastSeenConversation = response?.conversation;
+        if (response && fields.body)
+          acknowledgedMessages.push({ sender, id: client_id, body: fields.body, conversationId });
+      } catch {
+        faults.counts.abandonedCommands += 1;
+        return;
+      }
     }
-    pendingRounds.delete(round);
   };
 }
 

@@ -6,7 +6,7 @@ import type { SeededRandom } from './random';
 import type { WorkerPool } from './worker-pool';
 
 const FAULT_PROBABILITY = 0.07;
-const MAX_ATTEMPTS = 20;
+const MAX_FAILURES = 20;
 const RETRY_DELAY_MS = 100;
 
 /** Sends commands and triggers over an unreliable network, and counts what happened. */
@@ -17,6 +17,7 @@ export class FaultInjector {
     droppedResponses: 0,
     repeatedCommands: 0,
     failedRequests: 0,
+    abandonedCommands: 0,
     lostJobs: 0,
     repeatedJobs: 0,
   };
@@ -26,10 +27,14 @@ export class FaultInjector {
     this.random = random;
   }
 
-  /** Retries `sendRequest` until it gets a response. Returns null for a refusal. */
-  async sendCommand<Response>(sendRequest: () => Promise<Response>): Promise<Response | null> {
+  /** Returns the response, or null for a refusal. Throws after `maxFailures` failed requests. */
+  async sendCommand<Response>(
+    sendRequest: () => Promise<Response>,
+    maxFailures = MAX_FAILURES,
+  ): Promise<Response | null> {
     this.counts.commands += 1;
-    for (let attempt = 1; ; attempt += 1) {
+    let failureCount = 0;
+    for (;;) {
       const duplicate = this.injectFault('repeatedCommands') ? sendRequest() : null;
       const [result] = await Promise.allSettled([sendRequest(), duplicate]);
       if (this.injectFault('droppedResponses')) continue;
@@ -38,8 +43,9 @@ export class FaultInjector {
         this.counts.refusals += 1;
         return null;
       }
-      if (attempt >= MAX_ATTEMPTS) throw result.reason;
       this.counts.failedRequests += 1;
+      failureCount += 1;
+      if (failureCount >= maxFailures) throw result.reason;
       await sleep(RETRY_DELAY_MS);
     }
   }

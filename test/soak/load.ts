@@ -12,7 +12,6 @@ import {
   type RoundRunner,
   type SoakEnvironment,
 } from './clients';
-import { OPERATOR_ROUND_TIMEOUT_MS } from './contention';
 
 const WORKER_KILL_INTERVAL_MS = 3000;
 /** How many visitors send at the same moment. All operators do. */
@@ -61,15 +60,9 @@ export async function sendLoad(
   const idleVisitors = (await createUsers(visitorCount)).map((user, index) =>
     createVisitorClient(environment, user, `visitor-${index}`),
   );
-  const operatorRounds: Promise<void>[] = [];
-  const operators = team.map((user, index): RoundRunner => {
-    const runRound = createOperatorClient(environment, user, `operator-${index}`);
-    return () => {
-      const round = runRound();
-      operatorRounds.push(round);
-      return Promise.race([round, sleep(OPERATOR_ROUND_TIMEOUT_MS)]);
-    };
-  });
+  const operators = team.map((user, index) =>
+    createOperatorClient(environment, user, `operator-${index}`),
+  );
 
   async function runNextVisitor(): Promise<void> {
     const runRound = idleVisitors.shift();
@@ -95,5 +88,4 @@ export async function sendLoad(
     ),
   );
   signal?.throwIfAborted();
-  await Promise.all(operatorRounds);
 }

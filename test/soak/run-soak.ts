@@ -43,7 +43,6 @@ export async function runSoak(options: SoakOptions): Promise<SoakResult> {
     memberIds: [],
     tagIds: [],
     acknowledgedMessages: [],
-    pendingRounds: new Set(),
   };
 
   await Promise.all(Array.from({ length: WORKER_COUNT }, () => pool.startWorker()));
